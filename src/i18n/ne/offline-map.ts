@@ -1,0 +1,3 @@
+import type { offlineMap as english } from '../en/offline-map';
+
+export const offlineMap: typeof english = {};

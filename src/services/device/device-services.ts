@@ -1,0 +1,22 @@
+import { randomUUID } from 'expo-crypto';
+import { fetch as streamingFetch } from 'expo/fetch';
+
+import type { Services } from '../services';
+import { keyValue } from './key-value';
+import { links } from './links';
+import { network } from './network';
+import { position } from './position';
+import { sharing } from './sharing';
+
+/** What the phone or browser itself provides. The entry adds the city and routing. */
+export const deviceServices: Omit<Services, 'bundledCity' | 'routes' | 'openSavedStreets'> = {
+  keyValue,
+  position,
+  network,
+  links,
+  sharing,
+  // A browser's fetch throws when it is called as a method of another object.
+  fetch: (streamingFetch as typeof fetch).bind(globalThis),
+  now: () => new Date(),
+  newId: () => randomUUID(),
+};
