@@ -1,0 +1,65 @@
+import Flatbush from 'flatbush';
+
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../city/geometry';
+import type { Travel } from '../city/route';
+import { decodeGraph, type GraphSections, UNITS_PER_DEGREE } from './graph-format';
+import { type Bans, readBans, type TurnRules } from './turns';
+
+export const METRES_PER_Y = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+
+/** The streets as one way of travelling meets them. */
+export interface TravelLayer extends TurnRules {
+  readonly arcs: Uint8Array;
+  readonly msPerM: Uint16Array;
+  readonly fastestMsPerM: number;
+}
+
+export interface StreetGraph extends GraphSections {
+  readonly layers: Readonly<Record<Travel, TravelLayer>>;
+  readonly index: Flatbush | null;
+  /** Taken where it is least, so that a straight line is never longer than a road. */
+  readonly metresPerX: number;
+}
+
+const NO_BANS: Bans = new Map();
+
+export function openGraph(bytes: Uint8Array): StreetGraph {
+  const sections = decodeGraph(bytes);
+  const { edgeIndex, extent, fastestMsPerM } = sections;
+  const farthestLat = Math.max(Math.abs(extent[1]), Math.abs(extent[3])) / UNITS_PER_DEGREE;
+  return {
+    ...sections,
+    layers: {
+      drive: {
+        arcs: sections.driveArcs,
+        junctions: sections.driveJunctions,
+        msPerM: sections.driveMsPerM,
+        fastestMsPerM: fastestMsPerM[0],
+        bans: readBans(sections.bans),
+      },
+      walk: {
+        arcs: sections.walkArcs,
+        junctions: sections.walkJunctions,
+        msPerM: sections.walkMsPerM,
+        fastestMsPerM: fastestMsPerM[1],
+        bans: NO_BANS,
+      },
+    },
+    index: edgeIndex.length > 0 ? Flatbush.from(edgeIndex.buffer, edgeIndex.byteOffset) : null,
+    metresPerX: METRES_PER_Y * Math.cos(farthestLat * RADIANS_PER_DEGREE),
+  };
+}
+
+/** Turns a length in decimetres times a pace in milliseconds a metre into seconds. */
+export const SECONDS_PER_DM_MS = 1e-4;
+
+export function edgeSeconds(graph: StreetGraph, layer: TravelLayer, edge: number): number {
+  return graph.edgeLengthDm[edge] * layer.msPerM[edge] * SECONDS_PER_DM_MS;
+}
+
+export function exitsOf(
+  graph: Pick<GraphSections, 'firstExit' | 'exits'>,
+  junction: number
+): Uint32Array {
+  return graph.exits.subarray(graph.firstExit[junction], graph.firstExit[junction + 1]);
+}
