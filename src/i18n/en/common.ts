@@ -47,6 +47,10 @@ export const common = {
     body: 'This screen could not be shown. Your edits are safe, and you can still call for help.',
   },
   notFound: { title: 'There is no such page', body: 'The link may be old or mistyped.' },
+  placeGone: {
+    title: 'This place is not in the data',
+    body: 'It may have been removed in an update, or the link may be mistyped.',
+  },
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
   unit: {
     km: '{{value}} km',
