@@ -1,0 +1,94 @@
+import type { BBox, CategoryId, Language, LonLat } from '@modules/city/model';
+import type { MultiPolygon, Position } from 'geojson';
+
+// What a map surface is told to draw. It is all plain data, since on Android with no Google key it
+// crosses into a web view as JSON.
+
+export type PinLook =
+  | { readonly type: 'place' | 'selected'; readonly kind: string }
+  /** A cluster of hospitals, police or fire stations, or of one lesser kind. */
+  | { readonly type: 'kinds'; readonly kinds: readonly string[]; readonly count: number }
+  /** A cluster of several lesser kinds, told by its main categories. */
+  | { readonly type: 'mixed'; readonly categories: readonly CategoryId[]; readonly count: number }
+  | { readonly type: 'position' | 'start' };
+
+export interface MapPin {
+  readonly id: string;
+  readonly point: LonLat;
+  readonly look: PinLook;
+  /** Spoken, not shown. */
+  readonly label: string;
+}
+
+/** Words on the map, in a small plate that hangs below its point. */
+export interface MapCaption {
+  readonly id: string;
+  readonly point: LonLat;
+  readonly text: string;
+}
+
+export interface MapLine {
+  readonly id: string;
+  readonly points: readonly Position[];
+  readonly dashed: boolean;
+  /** Spoken, not shown. */
+  readonly label: string;
+}
+
+export interface MapArea {
+  readonly id: string;
+  readonly polygon: MultiPolygon;
+}
+
+/** How far off an unreliable position may be. */
+export interface MapHalo {
+  readonly point: LonLat;
+  readonly radiusM: number;
+  readonly label: string;
+}
+
+/** Zooms are those of 256-point tiles: the world is 256 × 2^zoom points wide. */
+export interface Camera {
+  readonly center: LonLat;
+  readonly zoom: number;
+}
+
+export interface CameraMove extends Camera {
+  /** A surface moves once for each new number. */
+  readonly serial: number;
+  readonly animated: boolean;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface MapScene {
+  readonly label: string;
+  /** The dark scheme dims the tiles. */
+  readonly scheme: 'light' | 'dark';
+  readonly language: Language;
+  readonly camera: CameraMove;
+  /** Outlined, with everything outside it veiled. */
+  readonly boundary: MapArea;
+  /** Where there are tiles. */
+  readonly bbox: BBox;
+  readonly areas: readonly MapArea[];
+  readonly lines: readonly MapLine[];
+  readonly halo: MapHalo | null;
+  readonly pins: readonly MapPin[];
+  readonly captions: readonly MapCaption[];
+}
+
+export interface SurfaceEvents {
+  /** The map has come to rest. */
+  readonly onCameraChange: (camera: Camera) => void;
+  readonly onPinPress: (id: string) => void;
+  readonly onGroundPress: (point: LonLat) => void;
+}
+
+export interface SurfaceProps extends SurfaceEvents {
+  readonly scene: MapScene;
+  readonly size: Size;
+}
