@@ -1,1 +1,41 @@
-export const map = {};
+export const map = {
+  name: 'Map of {{city}}',
+  credit: '© OpenStreetMap contributors',
+  you: 'Your position',
+  roughPosition: 'Your position may be off by {{distance}}',
+  locate: 'Locate me',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  categories: 'Categories on the map',
+  madeUp: 'Made-up town',
+  pin: '{{name}}, {{kind}}',
+  cluster: '{{count}} places: {{contents}}',
+  panel: {
+    name: 'Places',
+    height: 'Panel height',
+    low: 'Lowered',
+    rest: 'Half open',
+    full: 'Fully open',
+  },
+  preview: {
+    close: 'Close preview',
+    alsoHere: 'Also at this spot',
+  },
+  matches: {
+    name: 'Matching places',
+    nearestFirst: 'Nearest first, in a straight line',
+    urgentFirst: 'Hospitals, police and fire first',
+  },
+  start: {
+    name: 'Starting point',
+    hint: 'Move the map until the flag is on the spot, or choose an area.',
+    confirm: 'Start from here',
+    chooseArea: 'Choose an area',
+    searchAreas: 'Area or ward',
+    noArea: 'No area has that name.',
+    outside: 'That is outside {{city}}. Move the flag inside the outline.',
+    near: 'Near {{locality}}',
+    change: 'Change starting point',
+    clear: 'Clear starting point',
+  },
+};

@@ -64,6 +64,8 @@ export interface Size {
   readonly height: number;
 }
 
+export interface MapView extends Camera, Size {}
+
 export interface MapScene {
   readonly label: string;
   /** The dark scheme dims the tiles. */
@@ -90,5 +92,6 @@ export interface SurfaceEvents {
 
 export interface SurfaceProps extends SurfaceEvents {
   readonly scene: MapScene;
-  readonly size: Size;
+  /** What the map shows, or is on its way to show. */
+  readonly view: MapView;
 }

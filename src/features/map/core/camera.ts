@@ -1,0 +1,104 @@
+import { bboxOf, RADIANS_PER_DEGREE } from '@modules/city/geometry';
+import type { BBox, LonLat } from '@modules/city/model';
+import type { Position } from 'geojson';
+
+import type { Camera, MapView } from './scene';
+
+export const MIN_ZOOM = 9;
+export const MAX_ZOOM = 18;
+/** Where side streets have names, and a phone shows about twenty minutes' walk. */
+export const STREET_ZOOM = 15;
+
+/** What controls and panels cover, from each edge of the map. */
+export interface MapInsets {
+  readonly top: number;
+  readonly bottom: number;
+  readonly left: number;
+}
+
+/** What should be in sight. */
+export interface MapFocus {
+  /** With none, the map stays where it is. */
+  readonly points: readonly Position[];
+  /** The closest that the map comes, and so the zoom for a single point. */
+  readonly maxZoom?: number;
+  /** Keeps the zoom, and moves the map only if the points are out of sight. */
+  readonly gentle?: boolean;
+}
+
+const FIT_MARGIN = 36;
+const FIT_MAX_ZOOM = 16;
+export const ZOOM_STEP = 0.25;
+
+export function worldSize(zoom: number): number {
+  return 256 * 2 ** zoom;
+}
+
+/** Web Mercator, from 0 to 1 eastwards and southwards. */
+export function toWorld([lon, lat]: Position): [x: number, y: number] {
+  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)];
+}
+
+export function fromWorld(x: number, y: number): LonLat {
+  return [(x - 0.5) * 360, Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE];
+}
+
+/** The point that lies this many screen points from the camera's centre. */
+function offsetFrom({ center, zoom }: Camera, right: number, down: number): LonLat {
+  const [x, y] = toWorld(center);
+  return fromWorld(x + right / worldSize(zoom), y + down / worldSize(zoom));
+}
+
+export function screenDistance(from: Position, to: Position, zoom: number): number {
+  const [fromX, fromY] = toWorld(from);
+  const [toX, toY] = toWorld(to);
+  return Math.hypot(toX - fromX, toY - fromY) * worldSize(zoom);
+}
+
+export function bboxOfView(view: MapView): BBox {
+  return [
+    ...offsetFrom(view, -view.width / 2, view.height / 2),
+    ...offsetFrom(view, view.width / 2, -view.height / 2),
+  ];
+}
+
+/** The point in the middle of what the insets leave open. */
+export function openCenter(camera: Camera, { top, bottom, left }: MapInsets): LonLat {
+  return offsetFrom(camera, left / 2, (top - bottom) / 2);
+}
+
+/** The camera that shows the focus in the part of the map that nothing covers. */
+export function cameraFor(focus: MapFocus, view: MapView, insets: MapInsets): Camera {
+  const unmoved = { center: view.center, zoom: view.zoom };
+  if (focus.points.length === 0) return unmoved;
+
+  const [west, south, east, north] = bboxOf(focus.points);
+  const [left, top] = toWorld([west, north]);
+  const [right, bottom] = toWorld([east, south]);
+  const width = Math.max(FIT_MARGIN, view.width - insets.left - 2 * FIT_MARGIN);
+  const height = Math.max(FIT_MARGIN, view.height - insets.top - insets.bottom - 2 * FIT_MARGIN);
+  let x = (left + right) / 2;
+  let y = (top + bottom) / 2;
+  let { zoom } = view;
+
+  if (focus.gentle) {
+    const [nowX, nowY] = toWorld(openCenter(view, insets));
+    const slackX = width / 2 / worldSize(zoom);
+    const slackY = height / 2 / worldSize(zoom);
+    x = Math.min(x + slackX, Math.max(x - slackX, nowX));
+    y = Math.min(y + slackY, Math.max(y - slackY, nowY));
+    if (x === nowX && y === nowY) return unmoved;
+  } else {
+    const fit = Math.log2(Math.min(width / (right - left), height / (bottom - top)) / worldSize(0));
+    const stepped = Math.floor(fit / ZOOM_STEP) * ZOOM_STEP;
+    zoom = Math.max(MIN_ZOOM, Math.min(stepped, focus.maxZoom ?? FIT_MAX_ZOOM, MAX_ZOOM));
+  }
+
+  const middle = { center: fromWorld(x, y), zoom };
+  return { center: offsetFrom(middle, -insets.left / 2, (insets.bottom - insets.top) / 2), zoom };
+}
+
+/** Surfaces round a camera to their own pixels, so a small difference is no move. */
+export function sameCamera(a: Camera, b: Camera): boolean {
+  return Math.abs(a.zoom - b.zoom) < 0.1 && screenDistance(a.center, b.center, a.zoom) < 4;
+}
