@@ -1,0 +1,26 @@
+/** Packages that ship only code that Jest must transform. */
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@iconify-icons',
+  'flatbush',
+  'flatqueue',
+  'suncalc',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import type { CityName } from './dev/ensure-city';
+import { chromiumOptions } from './dev/chromium';
+import { HAS_POKHARA } from './test/cities';
+
+export default defineConfig<object, { cityName: CityName }>({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 45_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'town', use: { cityName: 'practice-town' } },
+    ...(HAS_POKHARA ? [{ name: 'pokhara', use: { cityName: 'pokhara' as const } }] : []),
+  ],
+});
