@@ -2,7 +2,7 @@ import type { Chance } from './chance';
 import { ROUNDABOUTS } from './plan';
 import { advance, between, distanceM, headingTo, type Point, QUARTER_TURN } from './plane';
 import { PointGrid } from './point-grid';
-import { type Street, STREET_STEP_M, type StreetMap } from './streets';
+import { type Street, STREET_STEP_M, type StreetMap } from './street-map';
 import type { Terrain } from './terrain';
 
 export interface Building {
@@ -24,7 +24,7 @@ export function raiseBuildings(map: StreetMap, terrain: Terrain, chance: Chance)
       const [from, to] = [street.points[i - 1], street.points[i]];
       if (terrain.isWooded(from)) continue;
       const density = terrain.density(from);
-      const occupancy = density + (street.depth === 0 ? 0.12 : 0) + 0.18 * hamlets(from);
+      const occupancy = density + (street.isMain ? 0.12 : 0) + 0.24 * hamlets(from) - 0.04;
       const heading = headingTo(from, to);
       for (const turn of [QUARTER_TURN, -QUARTER_TURN]) {
         const plots = chance.happens(0.25) ? 1 : 2;
@@ -56,23 +56,21 @@ export function outlineOf({ point, heading, widthM, depthM }: Building): Point[]
 
 /** From the middle of the street to the edge of its plots. */
 function vergeM(street: Street): number {
-  return street.depth === 0 ? 8 : 4.5;
+  return street.isMain ? 8 : 4.5;
 }
 
-function blocksStreet(building: Building, { grid }: StreetMap): boolean {
+function blocksStreet(building: Building, map: StreetMap): boolean {
   if (ROUNDABOUTS.some((centre) => distanceM(centre, building.point) < 2 * STREET_STEP_M))
     return true;
-  return grid
-    .within(building.point, 26)
-    .some(({ point, heading, street }) =>
-      overlap(building, {
-        point,
-        heading,
-        widthM: STREET_STEP_M,
-        depthM: 1.6 * vergeM(street),
-        street,
-      })
-    );
+  return map.within(building.point, 26).some(({ point, heading, street }) =>
+    overlap(building, {
+      point,
+      heading,
+      widthM: STREET_STEP_M,
+      depthM: 1.6 * vergeM(street),
+      street,
+    })
+  );
 }
 
 /** Two rectangles overlap unless a side of one separates them. */

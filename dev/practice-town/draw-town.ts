@@ -16,7 +16,7 @@ import { type Border, drawBorders, NO_WARD } from './wards';
 const SEED = 2082;
 const FIRST_VALLEY_WARDS = 20;
 /** Fewer than the first has, to keep Pokhara's number of places in a ward. */
-const FURTHER_VALLEY_WARDS = 10.7;
+const FURTHER_VALLEY_WARDS = 10;
 /** The drawn city limits stray from the planned ones by less than this. */
 const LIMITS_MARGIN_M = 200;
 
@@ -31,7 +31,7 @@ export function drawTown(valleyCount: number): OsmData {
   const divides = valleys.flatMap((valley) => valley.divides);
 
   const inCity = premises.filter(({ point }) => region.insideM(point) > LIMITS_MARGIN_M);
-  const wardCount = Math.round(FIRST_VALLEY_WARDS + FURTHER_VALLEY_WARDS * (valleyCount - 1));
+  const wardCount = FIRST_VALLEY_WARDS + FURTHER_VALLEY_WARDS * (valleyCount - 1);
   const wardSeats = chooseSeats(inCity, wardCount, chance);
   const borders = drawBorders(
     wardSeats.map(({ point }) => point),
@@ -60,7 +60,7 @@ function chooseSeats(premises: readonly Premises[], count: number, chance: Chanc
     const candidates = Array.from({ length: 40 }, () => {
       const seat = chance.pick(premises);
       const gapM = distanceM(seat.point, nearestTo(seat.point, seats).point);
-      return { seat, merit: gapM * (0.35 + seat.density) };
+      return { seat, merit: gapM * (0.3 + seat.density ** 3) };
     });
     seats.push(candidates.reduce((a, b) => (b.merit > a.merit ? b : a)).seat);
   }

@@ -27,14 +27,15 @@ interface Sites {
 
 /** The chance that a place with this setting takes the premises that it is shown. */
 const APPEAL: Readonly<Record<Setting, (premises: Premises) => number>> = {
-  bazaar: ({ density, street }) => density * (street.depth === 0 ? 1 : 0.16),
-  roadside: ({ density, street }) => (street.depth === 0 ? density : 0),
-  anywhere: ({ street }) => (street.depth === 0 ? 1 : 0.35),
-  scattered: ({ density, street }) => (1.25 - density) * (street.depth === 0 ? 0.8 : 0.3),
+  bazaar: ({ density, street }) => density * (street.isMain ? 1 : 0.16),
+  roadside: ({ density, street }) => (street.isMain ? density ** 2 : 0),
+  anywhere: ({ street }) => (street.isMain ? 1 : 0.35),
+  scattered: ({ density, street }) => (1.25 - density) * (street.isMain ? 0.8 : 0.3),
   lakeside: ({ isByLake }) => Number(isByLake),
 };
 
 const NAMED_FOR_LOCALITY: readonly Style[] = ['rescue', 'office', 'utility', 'shrine'];
+const SPREAD_OUT: readonly Style[] = ['rescue', 'office'];
 const KINDS_BEYOND_LIMITS = ['school', 'school', 'temple', 'health_post', 'water_point', 'shelter'];
 
 const PLANNED_HOSPITALS: readonly PlaceNode[] = [
@@ -93,9 +94,17 @@ export function openPlaces(sites: Sites, valleyCount: number, chance: Chance): P
       const premises = chance.pick(sites.inCity);
       if (taken.has(premises) || !chance.happens(APPEAL[setting](premises))) continue;
       if (kindId === 'hospital' && upstagesLandmarks(premises.point)) continue;
-      taken.add(premises);
       return premises;
     }
+  };
+
+  const findApart = (kindId: string, trade: Trade, peers: readonly PlaceNode[]): Premises => {
+    const gapM = ({ point }: Premises): number =>
+      Math.min(...peers.map((peer) => distanceM(peer.point, point)));
+    const offers = Array.from({ length: SPREAD_OUT.includes(trade.style) ? 4 : 1 }, () =>
+      findPremises(kindId, trade)
+    );
+    return offers.reduce((a, b) => (gapM(b) > gapM(a) ? b : a));
   };
 
   const inventName = (kindId: string, { style, titles }: Trade, point: Point): Translated => {
@@ -139,13 +148,16 @@ export function openPlaces(sites: Sites, valleyCount: number, chance: Chance): P
   const places = [...PLANNED_HOSPITALS];
   const banks: Premises[] = [];
   for (const [kindId, trade] of Object.entries(TRADES)) {
-    for (let i = 0; i < trade.count * valleyCount; i++) {
+    const peers: PlaceNode[] = [];
+    while (peers.length < trade.count * valleyCount) {
       // Many cash machines are mapped on the very spot of their bank.
       const host = kindId === 'atm' && chance.happens(0.4) ? banks.pop() : undefined;
-      const premises = host ?? findPremises(kindId, trade);
+      const premises = host ?? findApart(kindId, trade, peers);
+      taken.add(premises);
       if (kindId === 'bank') banks.push(premises);
-      places.push(open(kindId, premises));
+      peers.push(open(kindId, premises));
     }
+    places.push(...peers);
   }
   return [
     ...places,

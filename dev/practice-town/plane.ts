@@ -60,7 +60,7 @@ export function roundCorners(line: readonly Point[]): Point[] {
 export function curveThrough(
   guides: readonly Point[],
   stepM: number,
-  swayM: (point: Point) => number
+  swayM: (point: Point) => number = () => 0
 ): Point[] {
   const spans = guides.slice(1).flatMap((to, i) => {
     const from = guides[i];
@@ -76,19 +76,21 @@ export function curveThrough(
       const sidewaysM = swayM(point) * Math.sin(Math.PI * t) ** 2;
       return advance(point, headingTo(from, to) + QUARTER_TURN, sidewaysM);
     });
-    return [...evenPointsInside(fine, stepM), to];
+    return [...spacedEvenly(fine, stepM).slice(1, -1), to];
   });
   return [guides[0], ...spans];
 }
 
-function evenPointsInside(line: readonly Point[], stepM: number): Point[] {
+/** The same line, with its points at equal gaps of at most `stepM`. */
+export function spacedEvenly(line: readonly Point[], stepM: number): Point[] {
   let lengthM = 0;
   const marksM = line.map((point, i) => (lengthM += distanceM(line[Math.max(0, i - 1)], point)));
   const count = Math.ceil(lengthM / stepM);
   let i = 1;
-  return Array.from({ length: count - 1 }, (_, step) => {
+  const inner = Array.from({ length: count - 1 }, (_, step) => {
     const markM = (lengthM * (step + 1)) / count;
     while (marksM[i] < markM) i++;
     return between(line[i - 1], line[i], (markM - marksM[i - 1]) / (marksM[i] - marksM[i - 1]));
   });
+  return [line[0], ...inner, line[line.length - 1]];
 }

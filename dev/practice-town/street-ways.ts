@@ -3,7 +3,7 @@ import type { Tags } from '@modules/city/model';
 import { nameTags } from './names';
 import { NO_RIGHT_TURN, ROUNDABOUTS } from './plan';
 import { advance, distanceM, headingTo, type Point } from './plane';
-import type { Street } from './streets';
+import type { Street } from './street-map';
 import type { Terrain } from './terrain';
 
 export interface Line {
@@ -15,9 +15,7 @@ export interface Line {
 export function streetWays(streets: readonly Street[], terrain: Terrain): Line[] {
   return [
     ...streets.flatMap((street) =>
-      street.depth === 0
-        ? cutMainRoad(street, terrain)
-        : { tags: tagsOf(street), points: street.points }
+      street.isMain ? cutMainRoad(street, terrain) : { tags: tagsOf(street), points: street.points }
     ),
     ...ROUNDABOUTS.map((centre) => roundabout(centre, streets)),
   ];
@@ -32,8 +30,8 @@ export function restrictedArm(ways: readonly Line[], towards: Point): Line {
     .sort((a, b) => gapM(a) - gapM(b))[0];
 }
 
-function tagsOf({ highway, name, oneWay }: Street): Tags {
-  return { highway, ...(name && nameTags(name)), ...(oneWay && { oneway: 'yes' }) };
+function tagsOf({ highway, name, isOneWay }: Street): Tags {
+  return { highway, ...(name && nameTags(name)), ...(isOneWay && { oneway: 'yes' }) };
 }
 
 function cutMainRoad(road: Street, terrain: Terrain): Line[] {

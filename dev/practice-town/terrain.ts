@@ -5,15 +5,8 @@ import type { Tags } from '@modules/city/model';
 
 import type { Chance } from './chance';
 import { nameTags } from './names';
-import {
-  LAKE,
-  PARKS,
-  RIVER,
-  RIVER_WIDTH_M,
-  SETTLEMENTS,
-  VALLEY_HEIGHT_M,
-  VALLEY_WIDTH_M,
-} from './plan';
+import { layOutParks, type Park } from './parks';
+import { LAKE, RIVER, RIVER_WIDTH_M, SETTLEMENTS, VALLEY_HEIGHT_M, VALLEY_WIDTH_M } from './plan';
 import {
   advance,
   curveThrough,
@@ -21,7 +14,7 @@ import {
   headingAt,
   type Point,
   QUARTER_TURN,
-  roundCorners,
+  spacedEvenly,
 } from './plane';
 import { PointGrid } from './point-grid';
 
@@ -35,6 +28,7 @@ type Field = (point: Point) => number;
 
 export interface Terrain {
   readonly river: readonly Point[];
+  readonly parks: readonly Park[];
   readonly areas: readonly Area[];
   /** From 0 in open country to 1 in the bazaar. */
   readonly density: Field;
@@ -63,12 +57,13 @@ export function shapeTerrain(chance: Chance): Terrain {
     { tags: { natural: 'water', water: 'lake', ...nameTags(LAKE.name) }, rings: [lakeShore] },
     { tags: { natural: 'water', water: 'river' }, rings: [riverBanks(river, ripple)] },
   ];
-  const parks = PARKS.map(({ name, point, radiusM }) => ({
+  const parks = layOutParks(chance);
+  const lawns = parks.map(({ name, outline }) => ({
     tags: { leisure: 'park', opening_hours: '05:00-19:00', ...nameTags(name) },
-    rings: [parkOutline(point, radiusM, chance)],
+    rings: [outline],
   }));
   const isNearRiver = nearnessTest(river);
-  const enclosures = [lakeShore, ...parks.map(({ rings }) => rings[0])].map(enclosureTest);
+  const enclosures = [lakeShore, ...parks.map(({ outline }) => outline)].map(enclosureTest);
   const isBuildable = (point: Point): boolean =>
     Math.abs(point[0]) < VALLEY_WIDTH_M / 2 - CELL_M &&
     Math.abs(point[1]) < VALLEY_HEIGHT_M / 2 - CELL_M &&
@@ -77,15 +72,17 @@ export function shapeTerrain(chance: Chance): Terrain {
 
   const densities = sample(densityField(chance));
   const relief = sample(reliefField(chance));
-  const dry = sample((point) => (isBuildable(point) ? 1 : -0.3));
-  const woods = relief.map((height, i) => Math.min(dry[i], height - 2.2 * densities[i] - 0.1));
-  const fields = relief.map((height, i) => Math.min(dry[i], -height, 0.2 - densities[i]));
+  const fringe = fringeField(chance);
+  const land = sample((point) => (isBuildable(point) ? fringe(point) : -0.3));
+  const woods = relief.map((height, i) => Math.min(land[i], height - 2.2 * densities[i] - 0.14));
+  const fields = relief.map((height, i) => Math.min(land[i], 0.04 - height, 0.2 - densities[i]));
   return {
     river,
+    parks,
     areas: [
       ...areasAboveZero(fields, { landuse: 'farmland' }),
       ...areasAboveZero(woods, { natural: 'wood' }),
-      ...parks,
+      ...lawns,
       ...water,
     ],
     density: (point) => densities[cellIndex(point)],
@@ -117,8 +114,20 @@ function reliefField(chance: Chance): Field {
   const [hills, spurs, gullies] = [2600, 900, 300].map((sizeM) => chance.field(sizeM));
   return (point) => {
     const rim = distanceM([point[0], point[1] * 1.3], [1300, -500]) / 4200 - 0.75;
-    return 0.7 * rim + 0.4 * hills(point) + 0.24 * spurs(point) + 0.08 * gullies(point);
+    return (
+      Math.min(0.7 * rim, 0.28) + 0.36 * hills(point) + 0.26 * spurs(point) + 0.08 * gullies(point)
+    );
   };
+}
+
+/** Falls below zero along a ragged line near the valley's edge, so that no wood ends square. */
+function fringeField(chance: Chance): Field {
+  const rag = chance.field(1100);
+  return (point) =>
+    0.75 +
+    0.25 * rag(point) -
+    ((2 * point[0]) / VALLEY_WIDTH_M) ** 4 -
+    ((2 * point[1]) / VALLEY_HEIGHT_M) ** 4;
 }
 
 function riverBanks(river: readonly Point[], ripple: Field): Point[] {
@@ -130,16 +139,6 @@ function riverBanks(river: readonly Point[], ripple: Field): Point[] {
   return [...left, ...right.reverse(), left[0]];
 }
 
-function parkOutline(centre: Point, radiusM: number, chance: Chance): Point[] {
-  const tilt = chance.range(0.5, 1);
-  const corners = [0, 1, 2, 3].flatMap((quarter) => {
-    const heading = tilt + quarter * QUARTER_TURN + chance.range(-0.2, 0.2);
-    const reachM = radiusM * chance.range(0.85, 1.15);
-    return [advance(centre, heading - 0.08, reachM), advance(centre, heading + 0.08, reachM)];
-  });
-  return roundCorners([...corners, corners[0]]);
-}
-
 function nearnessTest(line: readonly Point[]): (point: Point, radiusM: number) => boolean {
   const grid = new PointGrid();
   for (const point of line) grid.add({ point });
@@ -149,7 +148,7 @@ function nearnessTest(line: readonly Point[]): (point: Point, radiusM: number) =
 /** True inside the ring, and within a house's width of it. */
 function enclosureTest(ring: Point[]): (point: Point) => boolean {
   const marginM = 18;
-  const isNear = nearnessTest(curveThrough(ring, marginM / 2, () => 0));
+  const isNear = nearnessTest(spacedEvenly(ring, marginM / 2));
   const box = bboxOf(ring.flatMap(([x, y]) => [-marginM, marginM].map((m) => [x + m, y + m])));
   return (point) =>
     inBBox(point, box) &&

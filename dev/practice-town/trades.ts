@@ -82,8 +82,8 @@ export const TRADES: Readonly<Record<string, Trade>> = {
   ngo: trade(30, 'anywhere', 'charity', 'Foundation/प्रतिष्ठान, Aama Samuha/आमा समूह, Youth Club/युवा क्लब'),
   media: trade(10, 'bazaar', 'shop', 'FM/एफएम, Television/टेलिभिजन'),
   museum: trade(4, 'anywhere', 'charity', 'Museum/सङ्ग्रहालय'),
-  hotel: trade(160, 'bazaar', 'inn', 'Hotel/होटल, Guest House/गेस्ट हाउस, Lodge/लज, Homestay/होमस्टे'),
-  restaurant: trade(185, 'bazaar', 'shop',
+  hotel: trade(130, 'bazaar', 'inn', 'Hotel/होटल, Guest House/गेस्ट हाउस, Lodge/लज, Homestay/होमस्टे'),
+  restaurant: trade(150, 'bazaar', 'shop',
     'Restaurant/रेस्टुरेन्ट, Bhojanalaya/भोजनालय, Momo Centre/मम सेन्टर, Khaja Ghar/खाजा घर'),
   supplies: trade(26, 'roadside', 'shop', 'Suppliers/सप्लायर्स, Traders/ट्रेडर्स'),
 };

@@ -2,13 +2,14 @@ import type { Translated } from '@modules/city/model';
 
 import { outlineOf, raiseBuildings } from './buildings';
 import type { Chance } from './chance';
+import { growStreets } from './grow-streets';
 import { nameTags } from './names';
 import type { OsmDraft } from './osm-draft';
 import { NO_RIGHT_TURN, RIVER, SETTLEMENTS } from './plan';
 import type { Point } from './plane';
 import type { Placement } from './region';
+import { isFootpath, type Street } from './street-map';
 import { restrictedArm, streetWays } from './street-ways';
-import { growStreets, isFootpath, type Street } from './streets';
 import { shapeTerrain, type Terrain } from './terrain';
 import type { Divide } from './wards';
 
@@ -52,21 +53,21 @@ export function drawValley(draft: OsmDraft, put: Placement, chance: Chance): Val
 
   return {
     premises: buildings
-      .filter(({ street }) => !isFootpath(street))
+      .filter(({ street }) => !isFootpath(street) && street.highway !== 'track')
       .map(({ point, street }) => ({
         point: put(point),
         street,
         density: terrain.density(point),
-        isByLake: terrain.isNearLake(point, 45),
+        isByLake: terrain.isNearLake(point, 60),
       })),
     settlements: Object.entries(SETTLEMENTS).flatMap(([place, sites]) =>
       sites.map(({ name, point }) => ({ place, name, point: put(point) }))
     ),
     divides: [
-      { points: river, detourM: 4000 },
-      ...map.streets.map(({ points, depth }) => ({
+      { points: river, detourM: 20_000 },
+      ...map.streets.map(({ points, isMain }) => ({
         points: points.map(put),
-        detourM: depth === 0 ? 1500 : chance.range(150, 600),
+        detourM: isMain ? 1300 : chance.range(20, 160),
       })),
     ],
   };

@@ -6,7 +6,7 @@ import { encodeOsmPbf } from './osm-pbf';
 import { TOWN_PROFILE } from './town-profile';
 
 /** Gives ten times Pokhara's places, wards and length of streets. */
-export const TENFOLD_SCALE = 30;
+export const TENFOLD_SCALE = 32;
 
 const SOURCE_DATE = new Date('2026-01-15T00:00:00Z');
 
