@@ -35,7 +35,8 @@ const APPEAL: Readonly<Record<Setting, (premises: Premises) => number>> = {
 };
 
 const NAMED_FOR_LOCALITY: readonly Style[] = ['rescue', 'office', 'utility', 'shrine'];
-const SPREAD_OUT: readonly Style[] = ['rescue', 'office'];
+/** Public services view several premises, and take the one farthest from others of their kind. */
+const VIEWINGS: Readonly<Partial<Record<Style, number>>> = { hospital: 2, rescue: 4, office: 3 };
 const KINDS_BEYOND_LIMITS = ['school', 'school', 'temple', 'health_post', 'water_point', 'shelter'];
 
 const PLANNED_HOSPITALS: readonly PlaceNode[] = [
@@ -101,7 +102,7 @@ export function openPlaces(sites: Sites, valleyCount: number, chance: Chance): P
   const findApart = (kindId: string, trade: Trade, peers: readonly PlaceNode[]): Premises => {
     const gapM = ({ point }: Premises): number =>
       Math.min(...peers.map((peer) => distanceM(peer.point, point)));
-    const offers = Array.from({ length: SPREAD_OUT.includes(trade.style) ? 4 : 1 }, () =>
+    const offers = Array.from({ length: VIEWINGS[trade.style] ?? 1 }, () =>
       findPremises(kindId, trade)
     );
     return offers.reduce((a, b) => (gapM(b) > gapM(a) ? b : a));

@@ -67,7 +67,7 @@ export function drawValley(draft: OsmDraft, put: Placement, chance: Chance): Val
       { points: river, detourM: 20_000 },
       ...map.streets.map(({ points, isMain }) => ({
         points: points.map(put),
-        detourM: isMain ? 1300 : chance.range(20, 160),
+        detourM: isMain ? 900 : chance.range(20, 160),
       })),
     ],
   };
