@@ -1,4 +1,4 @@
-import type { BBox, CategoryId, Language, LonLat } from '@modules/city/model';
+import type { BBox, Language, LonLat } from '@modules/city/model';
 import type { MultiPolygon, Position } from 'geojson';
 
 // What a map surface is told to draw. It is all plain data, since on Android with no Google key it
@@ -6,10 +6,7 @@ import type { MultiPolygon, Position } from 'geojson';
 
 export type PinLook =
   | { readonly type: 'place' | 'selected'; readonly kind: string }
-  /** A cluster of hospitals, police or fire stations, or of one lesser kind. */
-  | { readonly type: 'kinds'; readonly kinds: readonly string[]; readonly count: number }
-  /** A cluster of several lesser kinds, told by its main categories. */
-  | { readonly type: 'mixed'; readonly categories: readonly CategoryId[]; readonly count: number }
+  | { readonly type: 'cluster'; readonly kinds: readonly string[]; readonly count: number }
   | { readonly type: 'position' | 'start' };
 
 export interface MapPin {

@@ -55,8 +55,10 @@ export function useCamera(focus: MapFocus, insets: MapInsets): MapCamera {
   if (aim.focus !== focus || aim.size !== size || aim.insetsKey !== insetsKey) {
     const following = aim.focus !== focus || sameCamera(camera, aim.move);
     const next = following ? cameraFor(focus, view, insets) : camera;
-    const animated = !reducedMotion && aim.size === size;
-    const move = following ? { ...next, serial: aim.move.serial + 1, animated } : aim.move;
+    const resized = aim.size !== size;
+    // After an animation to where it already is, react-native-maps on iOS misses the next pan.
+    const serial = aim.move.serial + (resized || !sameCamera(camera, next) ? 1 : 0);
+    const move = following ? { ...next, serial, animated: !reducedMotion && !resized } : aim.move;
     setAim({ focus, size, insetsKey, move });
     setCamera(next);
   }
