@@ -8,8 +8,8 @@ export const map = {
   zoomOut: 'Zoom out',
   categories: 'Categories on the map',
   madeUp: 'Made-up town',
-  pin: '{{name}}, {{kind}}',
-  cluster: '{{count}} places: {{contents}}',
+  cluster: '{{count}} places: {{kinds}}',
+  clusterWithOthers: '{{count}} places: {{kinds}} and others',
   panel: {
     name: 'Places',
     height: 'Panel height',
@@ -19,7 +19,7 @@ export const map = {
   },
   preview: {
     close: 'Close preview',
-    alsoHere: 'Also at this spot',
+    alsoHere: 'Also here',
   },
   matches: {
     name: 'Matching places',

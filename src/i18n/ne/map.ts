@@ -10,8 +10,8 @@ export const map: typeof english = {
   zoomOut: 'नक्सा सानो पार्नुहोस्',
   categories: 'नक्सामा देखिने वर्ग',
   madeUp: 'काल्पनिक सहर',
-  pin: '{{name}}, {{kind}}',
-  cluster: '{{count}} स्थान: {{contents}}',
+  cluster: '{{count}} स्थान: {{kinds}}',
+  clusterWithOthers: '{{count}} स्थान: {{kinds}} र अन्य',
   panel: {
     name: 'स्थानहरू',
     height: 'प्यानलको उचाइ',

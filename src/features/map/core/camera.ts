@@ -22,6 +22,8 @@ export interface MapFocus {
   readonly points: readonly Position[];
   /** The closest that the map comes, and so the zoom for a single point. */
   readonly maxZoom?: number;
+  /** The map comes this close even if some points are then out of sight. */
+  readonly minZoom?: number;
   /** Keeps the zoom, and moves the map only if the points are out of sight. */
   readonly gentle?: boolean;
 }
@@ -29,6 +31,10 @@ export interface MapFocus {
 const FIT_MARGIN = 36;
 const FIT_MAX_ZOOM = 16;
 export const ZOOM_STEP = 0.25;
+
+function clamp(value: number, least: number, most: number): number {
+  return Math.min(most, Math.max(least, value));
+}
 
 export function worldSize(zoom: number): number {
   return 256 * 2 ** zoom;
@@ -85,13 +91,14 @@ export function cameraFor(focus: MapFocus, view: MapView, insets: MapInsets): Ca
     const [nowX, nowY] = toWorld(openCenter(view, insets));
     const slackX = width / 2 / worldSize(zoom);
     const slackY = height / 2 / worldSize(zoom);
-    x = Math.min(x + slackX, Math.max(x - slackX, nowX));
-    y = Math.min(y + slackY, Math.max(y - slackY, nowY));
+    x = clamp(nowX, x - slackX, x + slackX);
+    y = clamp(nowY, y - slackY, y + slackY);
     if (x === nowX && y === nowY) return unmoved;
   } else {
     const fit = Math.log2(Math.min(width / (right - left), height / (bottom - top)) / worldSize(0));
     const stepped = Math.floor(fit / ZOOM_STEP) * ZOOM_STEP;
-    zoom = Math.max(MIN_ZOOM, Math.min(stepped, focus.maxZoom ?? FIT_MAX_ZOOM, MAX_ZOOM));
+    const { minZoom = MIN_ZOOM, maxZoom = FIT_MAX_ZOOM } = focus;
+    zoom = clamp(clamp(stepped, minZoom, maxZoom), MIN_ZOOM, MAX_ZOOM);
   }
 
   const middle = { center: fromWorld(x, y), zoom };

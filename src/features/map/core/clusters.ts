@@ -68,7 +68,11 @@ function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number):
   });
 
   // A marker on one of these would lie under an urgent one, so they look further for a group.
-  const wider = createGrouping(points, scaled(QUIET_REACH, 1.5), quiet.groups.length + covered.length);
+  const wider = createGrouping(
+    points,
+    scaled(QUIET_REACH, 1.5),
+    quiet.groups.length + covered.length
+  );
   quiet.groups.forEach(wider.open);
   covered.forEach((place) => {
     const group = wider.near(place);
@@ -79,12 +83,17 @@ function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number):
   return [...wider.groups, ...urgent.groups];
 }
 
-function createViewTest({ xs, ys }: Points, view: MapView, margin: number): (place: number) => boolean {
+function createViewTest(
+  { xs, ys }: Points,
+  view: MapView,
+  margin: number
+): (place: number) => boolean {
   const [x, y] = toWorld(view.center);
   const halfWidth = (view.width / 2 + margin) / worldSize(view.zoom);
   const halfHeight = (view.height / 2 + margin) / worldSize(view.zoom);
   const [left, right, top, bottom] = [x - halfWidth, x + halfWidth, y - halfHeight, y + halfHeight];
-  return (place) => xs[place] >= left && xs[place] <= right && ys[place] >= top && ys[place] <= bottom;
+  return (place) =>
+    xs[place] >= left && xs[place] <= right && ys[place] >= top && ys[place] <= bottom;
 }
 
 /** Returns the markers for a view of the `shown` places. Each zoom is clustered once, on demand. */

@@ -6,7 +6,7 @@ import type { Kind } from '@modules/city/kinds';
 
 import { type Theme, THEMES } from '@/constants/theme';
 
-import type { PinLook } from './scene';
+import type { PinLook, Size } from './scene';
 
 /** One drawing. Leaflet joins a pin's parts into one SVG; react-native-maps has a PNG of each. */
 export interface PinPart {
@@ -111,13 +111,30 @@ export function pinArt(look: PinLook, theme: Theme, digits: number): PinArt {
     case 'selected': {
       const kind = kindOf(look.kind);
       const ring = circle(SELECTED_DISC, `fill="${INK}"`);
-      return roundArt(`selected_${kind.id}`, SELECTED_DISC, ring + kindDisc(kind, SELECTED_DISC - 5));
+      return roundArt(
+        `selected_${kind.id}`,
+        SELECTED_DISC,
+        ring + kindDisc(kind, SELECTED_DISC - 5)
+      );
     }
     case 'position':
       return roundArt('position', 40, circle(40, `fill="${BLUE}" opacity="0.2"`) + disc(19, BLUE));
     case 'start':
       return roundArt('start', 34, disc(34, INK, flagIcon));
   }
+}
+
+export function svgOf({ width, height }: Size, markup: string, scale = 1): string {
+  return (
+    `<svg xmlns="http://www.w3.org/2000/svg" aria-hidden="true" width="${width * scale}" ` +
+    `height="${height * scale}" viewBox="${-width / 2} ${-height / 2} ${width} ${height}">` +
+    `${markup}</svg>`
+  );
+}
+
+/** The user's own marks lead nowhere: a tap on one is a tap on the map under it. */
+export function isPressable(look: PinLook): boolean {
+  return look.type !== 'position' && look.type !== 'start';
 }
 
 /** Higher draws on top: the more urgent the kind the higher, and the user's own marks above all. */

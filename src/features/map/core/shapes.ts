@@ -24,7 +24,12 @@ export function lineWidth(line: MapLine): number {
 
 /** Takes a `#RRGGBB` colour. */
 export function translucent(color: string, opacity: number): string {
-  return color + Math.round(opacity * 255).toString(16).padStart(2, '0');
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
 }
 
 export function ringAround([west, south, east, north]: MapScene['bbox']): Position[] {

@@ -4,7 +4,15 @@ import * as L from 'leaflet';
 import { THEMES } from '@/constants/theme';
 import { formatNumber } from '@/i18n/digits';
 
-import { CAPTION_DROP, CAPTION_LAYER, COUNT_FONT_SIZE, pinArt, pinLayer } from '../core/pin-art';
+import {
+  CAPTION_DROP,
+  CAPTION_LAYER,
+  COUNT_FONT_SIZE,
+  isPressable,
+  pinArt,
+  pinLayer,
+  svgOf,
+} from '../core/pin-art';
 import type { MapCaption, MapPin, MapScene } from '../core/scene';
 import { DASH_PATTERN, haloPaint, lineWidth, type Shape, shapesOf } from '../core/shapes';
 
@@ -28,16 +36,16 @@ function pinMarker(pin: MapPin, scene: MapScene, onPress: (id: string) => void):
   const { look } = pin;
   const count = look.type === 'cluster' ? formatNumber(look.count, scene.language) : '';
   const { parts, countOffset } = pinArt(look, THEMES[scene.scheme], count.length);
-  const { width, height } = parts[0];
-  const drawing = parts.map((part) => `<g transform="translate(${part.offset})">${part.markup}</g>`);
-  if (count) drawing.push(`<text x="${countOffset}" font-size="${COUNT_FONT_SIZE}">${count}</text>`);
+  const drawing = parts.map(
+    (part) => `<g transform="translate(${part.offset})">${part.markup}</g>`
+  );
+  if (count)
+    drawing.push(`<text x="${countOffset}" font-size="${COUNT_FONT_SIZE}">${count}</text>`);
 
   const element = L.DomUtil.create('div', 'map-pin');
-  element.setAttribute('role', look.type === 'position' || look.type === 'start' ? 'img' : 'button');
+  element.setAttribute('role', isPressable(look) ? 'button' : 'img');
   element.setAttribute('aria-label', pin.label);
-  element.innerHTML =
-    `<svg aria-hidden="true" width="${width}" height="${height}" ` +
-    `viewBox="${-width / 2} ${-height / 2} ${width} ${height}">${drawing.join('')}</svg>`;
+  element.innerHTML = svgOf(parts[0], drawing.join(''));
   return markerAt(pin.point, element, pinLayer(look)).on('click', () => onPress(pin.id));
 }
 
@@ -49,7 +57,13 @@ function captionMarker(caption: MapCaption): L.Marker {
 }
 
 function painted({ fill, stroke, strokeWidth }: Omit<Shape, 'id' | 'rings'>): L.PathOptions {
-  return { color: stroke, fillColor: fill, fillOpacity: 1, interactive: false, weight: strokeWidth };
+  return {
+    color: stroke,
+    fillColor: fill,
+    fillOpacity: 1,
+    interactive: false,
+    weight: strokeWidth,
+  };
 }
 
 function named(path: L.Path, label: string): L.Path {
@@ -70,7 +84,12 @@ export function layersOf(
     void layers.set(scheme + JSON.stringify(data), make);
 
   for (const shape of shapesOf(scene))
-    add(shape.id, () => L.polygon(shape.rings.map((ring) => ring.map(latLngOf)), painted(shape)));
+    add(shape.id, () =>
+      L.polygon(
+        shape.rings.map((ring) => ring.map(latLngOf)),
+        painted(shape)
+      )
+    );
   if (halo) {
     const options = { ...painted(haloPaint(scheme)), radius: halo.radiusM };
     add(halo, () => named(L.circle(latLngOf(halo.point), options), halo.label));

@@ -1,0 +1,96 @@
+import { pointOf } from '@modules/city/geometry';
+import type { LonLat, Place, Ward } from '@modules/city/model';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SIZE } from '@/constants/theme';
+import { useCity } from '@/hooks/use-city';
+import { useWording } from '@/hooks/use-wording';
+
+import { type MapFocus, type MapInsets, MAX_ZOOM, screenDistance } from '../core/camera';
+import { type Cluster, createClusterer, type PlacePoints, projectPlaces } from '../core/clusters';
+import { type PlacePin, placePins } from '../core/place-pins';
+import { onSameSpot } from '../core/same-spot';
+import type { MapView } from '../core/scene';
+import { useCamera } from '../hooks/use-camera';
+import { CityMap } from './city-map';
+import { ZoomButtons } from './zoom-buttons';
+
+interface PlacesMapProps {
+  readonly focus: MapFocus;
+  readonly insets: MapInsets;
+  /** Indexes into the city's places. */
+  readonly shown: ArrayLike<number>;
+  /** Each has a marker of its own, even if it is not among `shown`. */
+  readonly featured: readonly Place[];
+  readonly selected: Place | undefined;
+  /** Outlined and labelled. */
+  readonly wards: readonly Ward[];
+  readonly onFocus: (focus: MapFocus) => void;
+  /** One place, or all of a cluster that no zoom would part. None for a tap on bare map. */
+  readonly onPick: (places: readonly Place[]) => void;
+}
+
+const MOST_ZOOMS_A_TAP = 3;
+
+// Hooks of their own, so that the compiler keeps each result until its own inputs change.
+function usePlacePoints(): PlacePoints {
+  return projectPlaces(useCity().places);
+}
+
+function useClusterer(shown: ArrayLike<number>): (view: MapView) => Cluster[] {
+  return createClusterer(usePlacePoints(), shown);
+}
+
+/** The city's map with its places on it, clustered where they are many. */
+export function PlacesMap({
+  focus,
+  insets,
+  shown,
+  featured,
+  selected,
+  wards,
+  onFocus,
+  onPick,
+}: PlacesMapProps): ReactElement {
+  const { t } = useTranslation('map');
+  const names = useWording();
+  const { places } = useCity();
+  const camera = useCamera(focus, insets);
+  const { zoom } = camera.view;
+  const clusters = useClusterer(shown)(camera.view);
+  const markers = placePins({ places, clusters, featured, selected }, { t, names });
+
+  const open = (marker: PlacePin | undefined): void => {
+    const held = marker?.places ?? [];
+    const minZoom = Math.round(zoom) + 1;
+    if (minZoom > MAX_ZOOM || held.every((place) => onSameSpot(place, held[0]))) onPick(held);
+    else onFocus({ points: held.map(pointOf), minZoom, maxZoom: zoom + MOST_ZOOMS_A_TAP });
+  };
+
+  // Markers are smaller than a thumb, so a tap just beside one counts as a tap on it.
+  const openNearest = (point: LonLat): void => {
+    const gap = ({ pin }: PlacePin): number => screenDistance(pin.point, point, zoom);
+    open(
+      markers.filter((marker) => gap(marker) <= SIZE.touch / 2).sort((a, b) => gap(a) - gap(b))[0]
+    );
+  };
+
+  return (
+    <>
+      <CityMap
+        areas={wards.map(({ id, polygon }) => ({ id, polygon }))}
+        camera={camera}
+        captions={wards.map((ward) => ({
+          id: ward.id,
+          point: ward.labelPoint,
+          text: names.ward(ward),
+        }))}
+        onGroundPress={openNearest}
+        onPinPress={(id) => open(markers.find(({ pin }) => pin.id === id))}
+        pins={markers.map(({ pin }) => pin)}
+      />
+      <ZoomButtons camera={camera} onFocus={onFocus} />
+    </>
+  );
+}
