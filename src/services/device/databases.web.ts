@@ -1,0 +1,54 @@
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
+
+import type { DatabaseService } from '../databases';
+import { openDatabase } from './open-database';
+
+const LOCK = 'najik.databases';
+
+export const databases: DatabaseService = {
+  // SQLite's worker stays broken once it has met files that another tab holds, so it must not
+  // start before the lock is ours. The browser frees the lock when the tab closes.
+  claim: (onWait) =>
+    new Promise((resolve, reject) => {
+      const hold = (): Promise<never> => {
+        resolve();
+        return new Promise(() => {});
+      };
+      navigator.locks
+        .request(LOCK, { ifAvailable: true }, (lock) => {
+          if (lock) return hold();
+          onWait();
+          return navigator.locks.request(LOCK, hold);
+        })
+        .catch(reject);
+      // Without this, a browser that runs short of space may delete the edits.
+      void navigator.storage.persist();
+    }),
+
+  open: openDatabase,
+
+  async write(name, bytes) {
+    const sourceDatabase = await deserializeDatabaseAsync(bytes);
+    try {
+      const destDatabase = await openDatabaseAsync(name);
+      await backupDatabaseAsync({ sourceDatabase, destDatabase }).finally(() =>
+        destDatabase.closeAsync()
+      );
+    } finally {
+      await sourceDatabase.closeAsync();
+    }
+  },
+
+  async remove(name) {
+    await deleteDatabaseAsync(name);
+    // A write that was cut short leaves its journal, in one of only six file slots.
+    await deleteDatabaseAsync(`${name}-journal`);
+  },
+
+  restart: () => window.location.reload(),
+};
