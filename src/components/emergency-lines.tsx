@@ -5,10 +5,10 @@ import { formatPhone } from '@modules/city/phones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '@/hooks/use-city';
 import { useDial } from '@/hooks/use-dial';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
-import { useServices } from '@/services/services-context';
 
 import { Group } from './group';
 import { Icon } from './icon';
@@ -31,7 +31,7 @@ const OTHER_LOOK = { category: 'government', icon: callIcon } as const;
 /** The city's emergency numbers, one tap to dial. They need no database, position or signal. */
 export function EmergencyLines({ only }: EmergencyLinesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { profile } = useServices().bundledCity;
+  const profile = useProfile();
   const { language, digits } = useWording();
   const { cramped } = useLayout();
   const dial = useDial();

@@ -1,5 +1,8 @@
 import type { CityData, LonLat, Place, Ward } from '@modules/city/model';
+import type { CityProfile } from '@modules/city/profile';
 import { createContext, use } from 'react';
+
+import { useServices } from '@/services/services-context';
 
 /** The open dataset. Its places have the resident's own edits laid over them. */
 export interface City extends CityData {
@@ -16,4 +19,10 @@ export function useCity(): City {
   const city = use(CityContext);
   if (!city) throw new Error('The city is not open.');
   return city;
+}
+
+/** The open dataset's profile, which an update may have changed, else the one that the app ships. */
+export function useProfile(): CityProfile {
+  const { bundledCity } = useServices();
+  return (use(CityContext) ?? bundledCity).profile;
 }

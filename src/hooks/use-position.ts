@@ -1,5 +1,4 @@
 import { inPolygon } from '@modules/city/geometry';
-import type { LonLat } from '@modules/city/model';
 import { use } from 'react';
 import { useStore } from 'zustand';
 
@@ -16,8 +15,7 @@ export type DevicePosition =
   | (PositionReading & { readonly status: 'inside' | 'outside'; readonly reliable: boolean });
 
 /** Where nearest help and directions start from. */
-export interface Origin {
-  readonly point: LonLat;
+export interface Origin extends PositionReading {
   readonly source: 'device' | 'chosen';
 }
 
@@ -45,6 +43,8 @@ export function useDevicePosition(): DevicePosition {
 export function useOrigin(): Origin | null {
   const device = useDevicePosition();
   const startPoint = usePositionStore((state) => state.startPoint);
-  if (startPoint) return { point: startPoint, source: 'chosen' };
-  return device.status === 'inside' ? { point: device.point, source: 'device' } : null;
+  if (startPoint) return { point: startPoint, accuracyM: 0, source: 'chosen' };
+  return device.status === 'inside'
+    ? { point: device.point, accuracyM: device.accuracyM, source: 'device' }
+    : null;
 }

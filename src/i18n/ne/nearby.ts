@@ -1,3 +1,42 @@
 import type { nearby as english } from '../en/nearby';
 
-export const nearby: typeof english = {};
+export const nearby: typeof english = {
+  nearest: 'सबैभन्दा नजिक',
+  show: 'के देखाउने',
+  shortcut: {
+    emergency: 'आकस्मिक',
+    ambulance: 'एम्बुलेन्स',
+    icu: 'आईसीयू',
+    pharmacy: 'औषधि',
+    police: 'प्रहरी',
+    fire: 'दमकल',
+    matches: 'मिलेका',
+  },
+  youAreIn: 'तपाईं {{ward}} मा हुनुहुन्छ',
+  startIn: 'सुरु गर्ने ठाउँ: {{ward}}',
+  emergencyCare: 'आकस्मिक सेवा',
+  none: 'डाटामा {{city}}को यस्तो कुनै स्थान छैन।',
+  unranked: '{{city}}मा, दूरीको क्रममा होइन',
+  straightLine: 'यहाँबाट बाटो भेटिएन, त्यसैले यी सीधा दूरी हुन्।',
+  roughPosition: 'तपाईंको लोकेसन {{distance}} सम्म फरक पर्न सक्छ।',
+  working: 'सडकबाट सबैभन्दा नजिकको खोज्दै…',
+  callLineInstead: '{{name}} को नम्बर छैन। बरु {{line}} लाई फोन गर्नुहोस्',
+  sos: {
+    button: 'मद्दत',
+    label: 'मद्दत: आपत्कालीन नम्बरहरू',
+    title: 'मद्दतका लागि फोन',
+    more: 'अन्य हेल्पलाइन',
+    where: 'आफू भएको ठाउँ बताउनुहोस्',
+    whereChosen: 'तपाईंले छानेको सुरु गर्ने ठाउँ',
+    area: 'क्षेत्र',
+    near: 'नजिकै',
+    landmark: '{{name}}, {{distance}} पर',
+    position: 'निर्देशाङ्क',
+    coordinates: '{{lat}} {{northSouth}}, {{lon}} {{eastWest}}',
+    north: 'उत्तर',
+    south: 'दक्षिण',
+    east: 'पूर्व',
+    west: 'पश्चिम',
+    noPosition: 'नजिकलाई तपाईंको लोकेसन थाहा छैन। आफ्नो वडा, टोल र देखिने कुनै भवनको नाम भन्नुहोस्।',
+  },
+};
