@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { writeMarkerImages } from '../scripts/marker-images';
 import { runExpo, runMain } from '../scripts/processes';
 import { stageCity } from '../scripts/stage-city';
 import { ensureCity, findPokharaSources } from './ensure-city';
@@ -18,6 +19,7 @@ runMain(async () => {
   const { publishedDir } = await ensureCity(isReal ? 'pokhara' : 'practice-town');
   const assetDir = path.join(__dirname, 'city');
   await stageCity(publishedDir, assetDir);
+  await writeMarkerImages();
   await writeSimulatedPoints(publishedDir, path.join(assetDir, 'points.json'));
 
   const backend = await startBackend({ DATA_DIR: publishedDir, PORT: process.env.PORT ?? '0' });

@@ -79,6 +79,8 @@ export interface Services {
   readonly openSavedStreets: (graph: Uint8Array, places: readonly Place[]) => SavedStreets;
   /** Every request goes through this. Its replies can be streamed on phones too. */
   readonly fetch: typeof fetch;
+  /** The PNG of a part of a marker, for react-native-maps. */
+  readonly markerImage: (name: string) => number | { readonly uri: string } | undefined;
   readonly now: () => Date;
   readonly newId: () => string;
 }

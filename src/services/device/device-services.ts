@@ -4,6 +4,7 @@ import { fetch as streamingFetch } from 'expo/fetch';
 import type { Services } from '../services';
 import { keyValue } from './key-value';
 import { links } from './links';
+import { markerImage } from './marker-image';
 import { network } from './network';
 import { position } from './position';
 import { sharing } from './sharing';
@@ -15,6 +16,7 @@ export const deviceServices: Omit<Services, 'bundledCity' | 'routes' | 'openSave
   network,
   links,
   sharing,
+  markerImage,
   // A browser's fetch throws when it is called as a method of another object.
   fetch: (streamingFetch as typeof fetch).bind(globalThis),
   now: () => new Date(),
