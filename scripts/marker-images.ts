@@ -79,6 +79,8 @@ export async function writeMarkerImages(dir: string = MARKERS_DIR): Promise<void
   const stamp = path.join(dir, `${digest}.stamp`);
   if (existsSync(stamp)) return;
 
+  for (const [family, file] of Object.entries(FONTS))
+    GlobalFonts.registerFromPath(require.resolve(file), family);
   await rm(dir, { recursive: true, force: true });
   await mkdir(dir, { recursive: true });
   for (const image of images)

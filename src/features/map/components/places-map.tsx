@@ -8,8 +8,9 @@ import { useCity } from '@/hooks/use-city';
 import { useWording } from '@/hooks/use-wording';
 
 import { type MapFocus, type MapInsets, MAX_ZOOM, screenDistance } from '../core/camera';
-import { type Cluster, createClusterer, type PlacePoints, projectPlaces } from '../core/clusters';
+import { type Cluster, createClusterer } from '../core/clusters';
 import { type PlacePin, placePins } from '../core/place-pins';
+import { pointsOf } from '../core/place-points';
 import { onSameSpot } from '../core/same-spot';
 import type { MapView } from '../core/scene';
 import { useCamera } from '../hooks/use-camera';
@@ -33,13 +34,9 @@ interface PlacesMapProps {
 
 const MOST_ZOOMS_A_TAP = 3;
 
-// Hooks of their own, so that the compiler keeps each result until its own inputs change.
-function usePlacePoints(): PlacePoints {
-  return projectPlaces(useCity().places);
-}
-
+/** A hook of its own, so that the compiler keeps the clusterer while only the view changes. */
 function useClusterer(shown: ArrayLike<number>): (view: MapView) => Cluster[] {
-  return createClusterer(usePlacePoints(), shown);
+  return createClusterer(pointsOf(useCity().places), shown);
 }
 
 /** The city's map with its places on it, clustered where they are many. */

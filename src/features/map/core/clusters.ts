@@ -1,14 +1,7 @@
-import { kindOf } from '@modules/city/kind-of';
-import type { Place } from '@modules/city/model';
-
 import { STREET_ZOOM, toWorld, worldSize } from './camera';
 import { createGrouping, type Points, type Reach } from './grouping';
+import type { PlacePoints } from './place-points';
 import type { MapView } from './scene';
-
-/** What clustering needs of each place, worked out once for a dataset. */
-export interface PlacePoints extends Points {
-  readonly ranks: Uint8Array;
-}
 
 /** Indexes of the places that share a marker. It stands where the first of them does. */
 export type Cluster = readonly number[];
@@ -21,19 +14,6 @@ const QUIET_REACH: Reach = { x: 124, y: 92 };
 const CLEARANCE: Reach = { x: 66, y: 38 };
 /** Markers this far beyond the edge are drawn too, so that a short pan finds them there. */
 const OVERSCAN = 64;
-
-export function projectPlaces(places: readonly Place[]): PlacePoints {
-  const xs = new Float64Array(places.length);
-  const ys = new Float64Array(places.length);
-  const ranks = new Uint8Array(places.length);
-  places.forEach((place, index) => {
-    const point = toWorld([place.lon, place.lat]);
-    xs[index] = point[0];
-    ys[index] = point[1];
-    ranks[index] = kindOf(place.subtype).rank;
-  });
-  return { xs, ys, ranks };
-}
 
 /**
  * Hospitals, police and fire cluster only with each other, and from street zoom not at all. The
