@@ -8,6 +8,7 @@ export const map = {
   zoomOut: 'Zoom out',
   categories: 'Categories on the map',
   madeUp: 'Made-up town',
+  offline: 'Offline',
   cluster: '{{count}} places: {{kinds}}',
   clusterWithOthers: '{{count}} places: {{kinds}} and others',
   panel: {
@@ -33,9 +34,9 @@ export const map = {
     chooseArea: 'Choose an area',
     searchAreas: 'Area or ward',
     noArea: 'No area has that name.',
-    outside: 'That is outside {{city}}. Move the flag inside the outline.',
+    outside: 'That spot is outside the city',
     near: 'Near {{locality}}',
-    change: 'Change starting point',
+    open: 'Choose where to start',
     clear: 'Clear starting point',
   },
 };

@@ -10,6 +10,7 @@ export const map: typeof english = {
   zoomOut: 'नक्सा सानो पार्नुहोस्',
   categories: 'नक्सामा देखिने वर्ग',
   madeUp: 'काल्पनिक सहर',
+  offline: 'अफलाइन',
   cluster: '{{count}} स्थान: {{kinds}}',
   clusterWithOthers: '{{count}} स्थान: {{kinds}} र अन्य',
   panel: {
@@ -35,9 +36,9 @@ export const map: typeof english = {
     chooseArea: 'टोल छान्नुहोस्',
     searchAreas: 'टोल वा वडा',
     noArea: 'त्यो नामको टोल भेटिएन।',
-    outside: 'त्यो ठाउँ {{city}}भन्दा बाहिर छ। झन्डालाई सिमानाभित्र सार्नुहोस्।',
+    outside: 'त्यो ठाउँ सहरभन्दा बाहिर छ',
     near: '{{locality}} नजिक',
-    change: 'सुरु गर्ने ठाउँ बदल्नुहोस्',
+    open: 'कहाँबाट सुरु गर्ने, छान्नुहोस्',
     clear: 'सुरु गर्ने ठाउँ हटाउनुहोस्',
   },
 };

@@ -26,6 +26,8 @@ export interface MapFocus {
   readonly minZoom?: number;
   /** Keeps the zoom, and moves the map only if the points are out of sight. */
   readonly gentle?: boolean;
+  /** The user did not ask for it, so it gives way if they have moved the map themselves. */
+  readonly unasked?: boolean;
 }
 
 const FIT_MARGIN = 36;
@@ -59,6 +61,10 @@ export function screenDistance(from: Position, to: Position, zoom: number): numb
   const [fromX, fromY] = toWorld(from);
   const [toX, toY] = toWorld(to);
   return Math.hypot(toX - fromX, toY - fromY) * worldSize(zoom);
+}
+
+export function cornersOf(bbox: BBox): Position[] {
+  return [bbox.slice(0, 2), bbox.slice(2)];
 }
 
 export function bboxOfView(view: MapView): BBox {

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCity } from '@/hooks/use-city';
 
-import { cameraFor, type MapFocus, type MapInsets, MIN_ZOOM, sameCamera } from '../core/camera';
+import { cameraFor, cornersOf, type MapFocus, type MapInsets, MIN_ZOOM, sameCamera } from '../core/camera';
 import type { Camera, CameraMove, MapView, Size } from '../core/scene';
 
 /** What `CityMap` needs to aim itself. `view` is what it shows, or is on its way to show. */
@@ -39,7 +39,7 @@ export function useCamera(focus: MapFocus, insets: MapInsets): MapCamera {
     cameraFor(
       focus.points.length > 0
         ? { ...focus, gentle: false }
-        : { points: [bbox.slice(0, 2), bbox.slice(2)] },
+        : { points: cornersOf(bbox) },
       { ...size, center: [0, 0], zoom: MIN_ZOOM },
       insets
     )
@@ -53,7 +53,7 @@ export function useCamera(focus: MapFocus, insets: MapInsets): MapCamera {
 
   const view = { ...camera, ...size };
   if (aim.focus !== focus || aim.size !== size || aim.insetsKey !== insetsKey) {
-    const following = aim.focus !== focus || sameCamera(camera, aim.move);
+    const following = (aim.focus !== focus && !focus.unasked) || sameCamera(camera, aim.move);
     const next = following ? cameraFor(focus, view, insets) : camera;
     const resized = aim.size !== size;
     // After an animation to where it already is, react-native-maps on iOS misses the next pan.
