@@ -26,7 +26,10 @@ export function LocateButton({ onFocus }: LocateButtonProps): ReactElement | nul
     // Wide enough for the whole halo of a rough position.
     const [lon, lat] = device.point;
     const reach = device.accuracyM / METRES_PER_DEGREE;
-    onFocus({ points: [lat - reach, lat + reach].map((edge) => [lon, edge]), maxZoom: STREET_ZOOM });
+    onFocus({
+      points: [lat - reach, lat + reach].map((edge) => [lon, edge]),
+      maxZoom: STREET_ZOOM,
+    });
   };
   return (
     <IconButton

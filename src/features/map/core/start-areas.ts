@@ -12,10 +12,12 @@ export interface StartArea {
 
 export function startAreasOf({ localities, wards, wardAt, bounds }: City): StartArea[] {
   return [
-    ...localities.map((locality) => {
-      const point = pointOf(locality);
-      return { locality, ward: wardAt(point), point };
-    }),
+    ...[...localities]
+      .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1))
+      .map((locality) => {
+        const point = pointOf(locality);
+        return { locality, ward: wardAt(point), point };
+      }),
     ...wards.map((ward) => ({ locality: null, ward, point: ward.labelPoint })),
   ].filter(({ ward, point }) => ward !== null || inPolygon(point, bounds.polygon));
 }

@@ -4,7 +4,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCity } from '@/hooks/use-city';
 
-import { cameraFor, cornersOf, type MapFocus, type MapInsets, MIN_ZOOM, sameCamera } from '../core/camera';
+import {
+  cameraFor,
+  cornersOf,
+  type MapFocus,
+  type MapInsets,
+  MIN_ZOOM,
+  sameCamera,
+} from '../core/camera';
 import type { Camera, CameraMove, MapView, Size } from '../core/scene';
 
 /** What `CityMap` needs to aim itself. `view` is what it shows, or is on its way to show. */
@@ -37,9 +44,7 @@ export function useCamera(focus: MapFocus, insets: MapInsets): MapCamera {
   const [size, setSize] = useState<Size>({ width: window.width, height: window.height });
   const [camera, setCamera] = useState(() =>
     cameraFor(
-      focus.points.length > 0
-        ? { ...focus, gentle: false }
-        : { points: cornersOf(bbox) },
+      focus.points.length > 0 ? { ...focus, gentle: false } : { points: cornersOf(bbox) },
       { ...size, center: [0, 0], zoom: MIN_ZOOM },
       insets
     )
