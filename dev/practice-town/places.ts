@@ -58,6 +58,7 @@ const PLANNED_HOSPITALS: readonly PlaceNode[] = [
       website: 'https://regional-hospital.example.org',
       'operator:type': 'government',
       'capacity:beds': '350',
+      'healthcare:speciality': 'general',
       'addr:street': 'Aspatal Marg',
       check_date: '2025-11-18',
       source: 'survey',
@@ -91,12 +92,13 @@ export function openPlaces(sites: Sites, valleyCount: number, chance: Chance): P
   const usedNames = new Set<string>();
 
   const findPremises = (kindId: string, { setting }: Trade): Premises => {
-    for (;;) {
+    for (let tries = 0; tries < 10 * sites.inCity.length; tries++) {
       const premises = chance.pick(sites.inCity);
       if (taken.has(premises) || !chance.happens(APPEAL[setting](premises))) continue;
       if (kindId === 'hospital' && upstagesLandmarks(premises.point)) continue;
       return premises;
     }
+    throw new Error(`The town has no ${setting} premises left for the kind "${kindId}".`);
   };
 
   const findApart = (kindId: string, trade: Trade, peers: readonly PlaceNode[]): Premises => {

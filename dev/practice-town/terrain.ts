@@ -102,6 +102,7 @@ function densityField(chance: Chance): Field {
     const stretch = 1 + 0.25 * patchiness(point);
     let emptiness = 1;
     for (const site of peaks) {
+      if (Math.abs(point[0] - site.point[0]) > 4 * site.radiusM) continue;
       const reach = (stretch * distanceM(point, site.point)) / site.radiusM;
       if (reach < 3) emptiness *= 1 - site.peak * Math.exp(-reach * reach);
     }

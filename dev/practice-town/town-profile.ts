@@ -22,9 +22,9 @@ export const TOWN_PROFILE: CityProfile = {
     { id: 'women', number: '+61270101145', label: { en: 'Women’s helpline', ne: 'महिला हेल्पलाइन' } },
   ],
   driveSpeedsKmh: {
-    trunk: 35,
-    primary: 30,
-    secondary: 25,
+    trunk: 40,
+    primary: 32,
+    secondary: 26,
     tertiary: 22,
     unclassified: 18,
     residential: 15,

@@ -51,6 +51,7 @@ export function drawValley(draft: OsmDraft, put: Placement, chance: Chance): Val
   drawStreets(draft, put, map.streets, terrain);
   for (const building of buildings) draft.addArea([outlineOf(building).map(put)], BUILDING_TAGS);
 
+  const throughStreets = map.streets.filter(({ name, points }) => name && points.length > 10);
   return {
     premises: buildings
       .filter(({ street }) => !isFootpath(street) && street.highway !== 'track')
@@ -65,9 +66,9 @@ export function drawValley(draft: OsmDraft, put: Placement, chance: Chance): Val
     ),
     divides: [
       { points: river, detourM: 20_000 },
-      ...map.streets.map(({ points, isMain }) => ({
+      ...throughStreets.map(({ points, isMain }) => ({
         points: points.map(put),
-        detourM: isMain ? 900 : chance.range(20, 160),
+        detourM: isMain ? 900 : chance.range(150, 400),
       })),
     ],
   };
