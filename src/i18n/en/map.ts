@@ -26,6 +26,7 @@ export const map = {
     name: 'Matching places',
     nearestFirst: 'Nearest first, in a straight line',
     urgentFirst: 'Hospitals, police and fire first',
+    mayBeOpen: 'May be open: hours unknown',
   },
   start: {
     name: 'Starting point',

@@ -28,6 +28,7 @@ export const map: typeof english = {
     name: 'मिल्ने स्थानहरू',
     nearestFirst: 'सीधा दूरीमा नजिकका पहिले',
     urgentFirst: 'अस्पताल, प्रहरी र दमकल पहिले',
+    mayBeOpen: 'खुला हुन सक्छ: समय थाहा छैन',
   },
   start: {
     name: 'सुरु गर्ने ठाउँ',

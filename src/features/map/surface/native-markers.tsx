@@ -1,8 +1,7 @@
 import type { Language } from '@modules/city/model';
-import type { Position } from 'geojson';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type LatLng, Marker } from 'react-native-maps';
+import { Marker } from 'react-native-maps';
 
 import { Text } from '@/components/text';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -12,14 +11,11 @@ import { useServices } from '@/services/services-context';
 import { markerImagesOf } from '../core/marker-images';
 import { CAPTION_DROP, CAPTION_LAYER, pinLayer } from '../core/pin-art';
 import type { MapCaption, MapPin } from '../core/scene';
+import { coordinateOf } from './native-region';
 
 /** More than any pin has parts. */
 const LAYER_GAP = 10;
 const CAPTION_HEIGHT = 22;
-
-export function coordinateOf([longitude, latitude]: Position): LatLng {
-  return { latitude, longitude };
-}
 
 interface NativePinProps {
   readonly pin: MapPin;
