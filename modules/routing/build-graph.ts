@@ -8,6 +8,7 @@ import { buildTopology, type Topology } from './build/topology';
 import {
   BLOCKED,
   encodeGraph,
+  JOINED,
   OPEN,
   RESTRICTED,
   ROUNDABOUT,
@@ -59,12 +60,16 @@ function buildLayer(
     msPerM[edge] = Math.min(SLOWEST_MS_PER_M, Math.round(MS_PER_M_AT_1_KMH / passage.speedKmh));
   });
 
-  const open = largestConnected(topology, rules, allowed);
-  const openToAll = open.map((isOpen, arc) => (localOnly[arc >> 1] ? 0 : isOpen));
-  const through = withoutDeadEnds(topology, rules, largestConnected(topology, rules, openToAll));
+  const joined = largestConnected(topology, rules, allowed);
+  const openToAll = withoutDeadEnds(topology, rules, joined).map((isKept, arc) =>
+    localOnly[arc >> 1] ? 0 : isKept
+  );
+  const through = largestConnected(topology, rules, openToAll);
   return {
     ...rules,
-    arcs: open.map((isOpen, arc) => isOpen * OPEN + through[arc] * THROUGH),
+    arcs: allowed.map((isAllowed, arc) =>
+      Math.max(isAllowed * OPEN, joined[arc] * JOINED, through[arc] * THROUGH)
+    ),
     msPerM,
     fastestMsPerM: msPerM.reduce((least, pace) => Math.min(least, pace), SLOWEST_MS_PER_M),
   };

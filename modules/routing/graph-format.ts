@@ -10,10 +10,12 @@ export const UNITS_PER_CELL = 16;
 /** Bearings are one byte, so that their differences wrap with `& 255`. */
 export const BEARINGS_PER_TURN = 256;
 
-/** Of an arc: it may be travelled. */
+/** An arc's grade: it may be travelled. Each higher grade includes those below, and 0 is closed. */
 export const OPEN = 1;
-/** Of an arc: it is no dead end and not for local traffic only, so any trip may pass along it. */
-export const THROUGH = 2;
+/** It can be reached from the rest of the city, and the city from it. */
+export const JOINED = 2;
+/** It is no dead end and not for local traffic only, so any trip may pass along it. */
+export const THROUGH = 3;
 
 /** Of a junction: a barrier stands on it. */
 export const BLOCKED = 1;
@@ -104,8 +106,12 @@ export function encodeGraph(sections: GraphSections): Uint8Array {
   return bytes;
 }
 
+export function unreadableGraph(fault: string, cause?: unknown): Error {
+  return new Error(`The street graph cannot be read: ${fault}.`, { cause });
+}
+
 function demand(condition: boolean, fault: string): void {
-  if (!condition) throw new Error(`The street graph cannot be read: ${fault}.`);
+  if (!condition) throw unreadableGraph(fault);
 }
 
 function risesTo(offsets: Uint32Array, last: number): boolean {

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import { bboxOf } from '../city/geometry';
-import { OPEN, THROUGH } from './graph-format';
+import { THROUGH } from './graph-format';
 import { type RoadPoint, shareAlong } from './snap';
 import {
   edgeSeconds,
@@ -36,20 +36,25 @@ const HOLDS_TARGET = 2;
 /** Marks the side streets that join each point to the through roads. The search skips the rest. */
 function markSideStreets(
   { arcHead, firstExit, exits }: StreetGraph,
-  { arcs }: TravelLayer,
+  { arcs, junctions }: TravelLayer,
   points: readonly RoadPoint[],
   marks: Uint8Array
 ): void {
-  const waiting = points.map(({ edge }) => edge * 2);
+  const waiting = points.map(({ edge }) => edge);
   for (let i = 0; i < waiting.length; i++) {
-    const arc = waiting[i];
-    if (marks[arc >> 1] !== 0 || (arcs[arc] !== OPEN && arcs[arc ^ 1] !== OPEN)) continue;
-    marks[arc >> 1] = WANTED;
-    for (let side = 0; side < 2; side++) {
-      const junction = arcHead[arc ^ side];
+    const edge = waiting[i];
+    if (marks[edge] !== 0) continue;
+    marks[edge] = WANTED;
+    for (let arc = edge * 2; arc <= edge * 2 + 1; arc++) {
+      const junction = arcHead[arc];
+      const waitingBefore = waiting.length;
+      let isOnThroughRoad = false;
       for (let slot = firstExit[junction]; slot < firstExit[junction + 1]; slot++) {
-        if (marks[exits[slot] >> 1] === 0) waiting.push(exits[slot]);
+        if (arcs[exits[slot]] === THROUGH) isOnThroughRoad = true;
+        if (arcs[exits[slot]] | arcs[exits[slot] ^ 1]) waiting.push(exits[slot] >> 1);
       }
+      // A barrier or a forbidden turn may keep a trip off the through road, so there the way goes on.
+      if (isOnThroughRoad && junctions[junction] === 0) waiting.length = waitingBefore;
     }
   }
 }

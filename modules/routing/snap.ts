@@ -1,5 +1,5 @@
 import type { LonLat } from '../city/model';
-import { STOPPING, UNITS_PER_CELL, UNITS_PER_DEGREE } from './graph-format';
+import { JOINED, STOPPING, UNITS_PER_CELL, UNITS_PER_DEGREE } from './graph-format';
 import { METRES_PER_Y, type StreetGraph, type TravelLayer } from './street-graph';
 
 /** Where a point meets the road. */
@@ -73,7 +73,8 @@ export function snapToRoad(
     let leastM2 = radiusM * radiusM;
     let nearest: [edge: number, move: number, part: number] | null = null;
     for (const edge of edges) {
-      if (!(arcs[edge * 2] | arcs[edge * 2 + 1]) || !(edgeFlags[edge] & STOPPING)) continue;
+      if (arcs[edge * 2] < JOINED && arcs[edge * 2 + 1] < JOINED) continue;
+      if (!(edgeFlags[edge] & STOPPING)) continue;
       // Metres from the point to the start of each move in turn.
       let startX = (junctionX[arcHead[edge * 2 + 1]] - x) * metresPerX;
       let startY = (junctionY[arcHead[edge * 2 + 1]] - y) * METRES_PER_Y;

@@ -4,8 +4,9 @@ import { bearingAlong, signedDeg } from './bearings';
 import { ROUNDABOUT } from './graph-format';
 import { createLandmarkFinder } from './landmarks';
 import { maneuverAt, maneuverOf, turnDeg } from './maneuvers';
+import { isSameStreet } from './same-street';
 import { exitsOf, type StreetGraph } from './street-graph';
-import { isSameStreet, readStreetNames } from './street-names';
+import { readStreetNames } from './street-names';
 import type { Leg, Trace } from './trace';
 
 export type StepWriter = (trace: Trace, travel: Travel) => RouteStep[];
@@ -24,8 +25,11 @@ interface Stretch {
 
 /** Two turns closer than this are one movement, as at a staggered crossroads. */
 const JOG_M = 15;
-/** A name that lasts less than this, such as a bridge's, is not worth a step. */
+/** A nameless road this short goes by the name of the street that it leads onto. */
+const SLIP_ROAD_M = 100;
 const PASSING_NAME_M = 150;
+/** A name between two parts of one street, such as a bridge's, must last longer still. */
+const INTERRUPTION_M = 500;
 
 function lengthen(stretch: Stretch, by: Pick<Leg, 'distanceM' | 'durationS'>): void {
   stretch.distanceM += by.distanceM;
@@ -70,30 +74,33 @@ function splitAtTurns(
   return stretches;
 }
 
+/** Whether going straight on into `next` is worth a step, for its name alone. */
+function isWorthNaming(current: Stretch, next: Stretch, after: Stretch | undefined): boolean {
+  if (!next.street || isSameStreet(next.street, current.street)) return false;
+  const onlyInterrupts = current.street && isSameStreet(current.street, after?.street ?? null);
+  return next.distanceM >= (onlyInterrupts ? INTERRUPTION_M : PASSING_NAME_M);
+}
+
 /** Joins the stretches that a person would not think of as two. */
-function joinStretches(stretches: readonly Stretch[]): Stretch[] {
-  const joined = stretches.slice(0, 1);
-  for (const next of stretches.slice(1)) {
+function joinStretches([first, ...rest]: readonly Stretch[]): Stretch[] {
+  const joined = [first];
+  rest.forEach((next, i) => {
     const current = joined[joined.length - 1];
-    if (next.maneuver === null) {
-      const isNewName = next.street !== null && !isSameStreet(next.street, current.street);
-      const isBrief = current.distanceM < PASSING_NAME_M;
-      if (isNewName && isBrief && (!current.street || current.distanceM < JOG_M)) {
-        current.street = next.street;
-      } else if (isNewName && next.distanceM >= PASSING_NAME_M) {
-        joined.push(next);
-        continue;
-      }
-    } else if (current.distanceM < JOG_M && current.exit === null && next.exit === null) {
+    const isJog = current.distanceM < JOG_M;
+    const staysOnStreet = next.street !== null && isSameStreet(next.street, current.street);
+    if (next.maneuver === null || (next.maneuver === 'straight' && staysOnStreet)) {
+      const isSlipRoad = !current.street && current.distanceM < SLIP_ROAD_M;
+      if (next.street && (isJog || isSlipRoad)) current.street = next.street;
+      else if (isWorthNaming(current, next, rest[i + 1])) return joined.push(next);
+    } else if (isJog && current.exit === null && next.exit === null) {
       current.street = next.street;
       current.angleDeg = signedDeg(current.angleDeg + next.angleDeg);
       if (current.maneuver !== 'depart') current.maneuver = maneuverOf(current.angleDeg);
     } else {
-      joined.push(next);
-      continue;
+      return joined.push(next);
     }
     lengthen(current, next);
-  }
+  });
   return joined;
 }
 

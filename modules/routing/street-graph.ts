@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../city/geometry';
 import type { Travel } from '../city/route';
-import { decodeGraph, type GraphSections, UNITS_PER_DEGREE } from './graph-format';
+import { decodeGraph, type GraphSections, UNITS_PER_DEGREE, unreadableGraph } from './graph-format';
 import { type Bans, readBans, type TurnRules } from './turns';
 
 export const METRES_PER_Y = METRES_PER_DEGREE / UNITS_PER_DEGREE;
@@ -22,6 +22,14 @@ export interface StreetGraph extends GraphSections {
 }
 
 const NO_BANS: Bans = new Map();
+
+function openIndex({ buffer, byteOffset }: Uint8Array): Flatbush {
+  try {
+    return Flatbush.from(buffer, byteOffset);
+  } catch (cause) {
+    throw unreadableGraph('its index is damaged', cause);
+  }
+}
 
 export function openGraph(bytes: Uint8Array): StreetGraph {
   const sections = decodeGraph(bytes);
@@ -45,7 +53,7 @@ export function openGraph(bytes: Uint8Array): StreetGraph {
         bans: NO_BANS,
       },
     },
-    index: edgeIndex.length > 0 ? Flatbush.from(edgeIndex.buffer, edgeIndex.byteOffset) : null,
+    index: edgeIndex.length > 0 ? openIndex(edgeIndex) : null,
     metresPerX: METRES_PER_Y * Math.cos(farthestLat * RADIANS_PER_DEGREE),
   };
 }

@@ -34,24 +34,3 @@ export function readStreetNames(section: Uint8Array): (Named | null)[] {
       return name ? { name, localName: localName || null } : null;
     });
 }
-
-const WORD_FOR_ROAD =
-  /\b(r[ao]*d|street|st|(raj ?)?marga?|highway|path|sadak|bato)\b|मार्ग|रोड|सडक/g;
-
-/** Romanised names differ mostly in their vowels, their doubled letters and their word for "road". */
-function skeletonOf(name: string): string {
-  return name
-    .toLowerCase()
-    .replace(WORD_FOR_ROAD, '')
-    .replace(/[aeiouyhà-ÿ\s.,;:'’()-]/g, '')
-    .replace(/[vw]/g, 'b')
-    .replace(/([a-z])\1+/g, '$1');
-}
-
-/** True for "Aadarsha Marg" and "Adarsha Marga", and for two streets with no name. */
-export function isSameStreet(a: Named | null, b: Named | null): boolean {
-  if (a === b || !a || !b) return a === b;
-  return (
-    skeletonOf(a.name) === skeletonOf(b.name) || (a.localName ?? a.name) === (b.localName ?? b.name)
-  );
-}
