@@ -12,6 +12,7 @@ const UNTRANSPILED = [
 ];
 
 module.exports = {
+  globalSetup: './test/app/publish-town.js',
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

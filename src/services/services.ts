@@ -3,6 +3,8 @@ import type { LonLat, Place } from '@modules/city/model';
 import type { CityProfile } from '@modules/city/profile';
 import type { RouteService, SavedStreets } from '@modules/city/route';
 
+import type { DatabaseService } from './databases';
+
 /** The city that this build ships with. The profile is here so that SOS needs no database. */
 export interface BundledCity {
   readonly manifest: Manifest;
@@ -70,6 +72,10 @@ export interface SharingService {
 export interface Services {
   readonly bundledCity: BundledCity;
   readonly keyValue: KeyValueService;
+  readonly databases: DatabaseService;
+  /** The bytes of a file that ships with the app. */
+  readonly readAsset: (asset: number) => Promise<Uint8Array<ArrayBuffer>>;
+  readonly sha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
   readonly position: PositionService;
   readonly network: NetworkService;
   readonly links: LinkService;

@@ -2,9 +2,9 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmergencyLines } from '@/components/emergency-lines';
 import { CityGate } from '@/features/city/components/city-gate';
 import { CityProvider } from '@/features/city/components/city-provider';
+import { SosHelp } from '@/features/nearby/components/sos-help';
 import { WelcomeScreen } from '@/features/welcome/screens/welcome-screen';
 import { useSetting } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
@@ -36,7 +36,7 @@ function Screens(): ReactElement {
   const [welcomed] = useSetting('welcomed');
   if (!welcomed) return <WelcomeScreen />;
   return (
-    <CityGate help={<EmergencyLines />}>
+    <CityGate help={<SosHelp />}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.ground } }}
       />
