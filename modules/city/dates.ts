@@ -1,0 +1,39 @@
+import type { Tags } from './model';
+
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+/** Stops short of 2060, where the years of Nepal's own calendar stand in the data. */
+const YEAR = '(20[0-5]\\d)';
+const MONTH = `(${MONTHS.join('|')})[a-z]{0,6}`;
+
+const ISO_DATE = new RegExp(`^${YEAR}(?:-\\d\\d){0,2}$`);
+const ISO_DATE_IN_TEXT = new RegExp(`\\b${YEAR}(?:-\\d\\d){0,2}\\b`);
+const WORDED_DATE = new RegExp(
+  `\\b(?:(\\d{1,2})[ -])?${MONTH}(?:[ .-]{1,2}(\\d{1,2}))?[ ,-]{1,3}${YEAR}\\b`,
+  'i'
+);
+const FIELD_VISIT = /field|survey|visit/i;
+
+/** The text, if it is a real `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+export function readIsoDate(text: string): string | null {
+  if (!ISO_DATE.test(text)) return null;
+  const date = new Date(text);
+  return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(text) ? text : null;
+}
+
+function findDate(text: string): string | null {
+  const worded = WORDED_DATE.exec(text);
+  if (!worded) return readIsoDate(ISO_DATE_IN_TEXT.exec(text)?.[0] ?? '');
+  const [, dayBefore, monthName, day = dayBefore, year] = worded;
+  const month = String(MONTHS.indexOf(monthName.toLowerCase()) + 1);
+  const parts = day ? [year, month, day] : [year, month];
+  return readIsoDate(parts.map((part) => part.padStart(2, '0')).join('-'));
+}
+
+/** When someone last checked the place on the ground. The date of aerial imagery is not that. */
+export function readVerifiedDate(tags: Tags): string | null {
+  const visits = (tags.source ?? '').split(';').filter((source) => FIELD_VISIT.test(source));
+  const dates = [tags.check_date, tags['survey:date'], ...visits].flatMap(
+    (text) => (text && findDate(text)) || []
+  );
+  return dates.sort().at(-1) ?? null;
+}

@@ -1,0 +1,126 @@
+import {
+  type CountryCode,
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+
+import { toAsciiDigits } from './digits';
+import type { CityProfile } from './profile';
+
+export type PhoneProfile = Pick<CityProfile, 'country' | 'areaCode' | 'emergencyLines'>;
+
+export interface PhoneReading {
+  /** E.164 numbers and the city's short codes, each once. */
+  readonly phones: string[];
+  /** The parts that are no number of the city's country. */
+  readonly unreadable: string[];
+}
+
+const MAX_TEXT_LENGTH = 1000;
+const SEPARATOR = /([,;/|&\n]|\bor\b|\band\b)/i;
+const NUMBER_TEXT = /^\(?\+?[\d\s().:–-]+$/;
+const NOT_DIALLED = /[^\d+]/g;
+const SUFFIX = /^\d{1,4}$/;
+const SPACES = /\s+/;
+/** An office's lines are numbered close together. */
+const MAX_LINE_GAP = 20;
+
+function parseValid(digits: string, profile: PhoneProfile): PhoneNumber | null {
+  const number = parsePhoneNumberFromString(digits, profile.country as CountryCode);
+  return number?.country === profile.country && number.isValid() ? number : null;
+}
+
+/** A bare local number is in the area of the landline before it, or else in the city's. */
+function areaCodeAfter(previous: PhoneNumber | null, profile: PhoneProfile): string {
+  if (!profile.areaCode || !previous?.getType()?.startsWith('FIXED_LINE')) return profile.areaCode;
+  return previous.formatInternational().split(' ')[1];
+}
+
+function readNumber(
+  text: string,
+  previous: PhoneNumber | null,
+  profile: PhoneProfile
+): PhoneNumber | null {
+  if (!NUMBER_TEXT.test(text)) return null;
+  const digits = text.replace(NOT_DIALLED, '');
+  const whole = parseValid(digits, profile);
+  if (whole) return whole;
+
+  const countryPrefix = `+${getCountryCallingCode(profile.country as CountryCode)}`;
+  const local = digits.startsWith(countryPrefix) ? digits.slice(countryPrefix.length) : digits;
+  if (local.startsWith('+') || local.startsWith('0')) return null;
+  return parseValid(countryPrefix + areaCodeAfter(previous, profile) + local, profile);
+}
+
+/** Spaces stand both inside one number and between two. Every word must belong to a number. */
+function readSpacedNumbers(
+  text: string,
+  previous: PhoneNumber | null,
+  profile: PhoneProfile
+): PhoneNumber[] {
+  const single = readNumber(text, previous, profile);
+  if (single) return [single];
+
+  const numbers: PhoneNumber[] = [];
+  let pending = '';
+  for (const word of text.split(SPACES)) {
+    pending += word;
+    const number = readNumber(pending, numbers.at(-1) ?? previous, profile);
+    if (!number) continue;
+    numbers.push(number);
+    pending = '';
+  }
+  return pending ? [] : numbers;
+}
+
+/** In `061-467356/57`, the 57 replaces the last digits. */
+function readSuffix(text: string, previous: PhoneNumber, profile: PhoneProfile): PhoneNumber[] {
+  const gap = Math.abs(Number(text) - Number(previous.number.slice(-text.length)));
+  if (isShortCode(text, profile) && gap > MAX_LINE_GAP) return [];
+  const number = parseValid(previous.number.slice(0, -text.length) + text, profile);
+  return number ? [number] : [];
+}
+
+function isShortCode(text: string, profile: PhoneProfile): boolean {
+  return !text.startsWith('+') && profile.emergencyLines.some((line) => line.number === text);
+}
+
+/**
+ * Reads one or more numbers as people write them. The text is split first, because libphonenumber
+ * takes the second number of `061 538595, 538598` for an extension.
+ */
+export function readPhones(raw: string, profile: PhoneProfile): PhoneReading {
+  if (raw.length > MAX_TEXT_LENGTH) return { phones: [], unreadable: [raw] };
+
+  const phones = new Set<string>();
+  const unreadable: string[] = [];
+  const pieces = raw.split(SEPARATOR);
+  let previous: PhoneNumber | null = null;
+  let followsNumber = false;
+  for (let i = 0; i < pieces.length; i += 2) {
+    const text = toAsciiDigits(pieces[i].trim());
+    if (!text) continue;
+    const numbers: PhoneNumber[] =
+      previous && followsNumber && pieces[i - 1] === '/' && SUFFIX.test(text)
+        ? readSuffix(text, previous, profile)
+        : readSpacedNumbers(text, previous, profile);
+    followsNumber = numbers.length > 0;
+    previous = numbers.at(-1) ?? previous;
+
+    if (followsNumber) numbers.forEach(({ number }) => phones.add(number));
+    else if (isShortCode(text, profile)) phones.add(text);
+    else unreadable.push(pieces[i].trim());
+  }
+  return { phones: [...phones], unreadable };
+}
+
+/** A stored number as residents write it, such as `061-520066`. Short codes stay as they are. */
+export function formatPhone(phone: string, profile: Pick<CityProfile, 'country'>): string {
+  if (!phone.startsWith('+')) return phone;
+  const number = parsePhoneNumberFromString(phone);
+  if (!number) return phone;
+  return number.country === profile.country
+    ? number.formatNational()
+    : number.formatInternational();
+}
