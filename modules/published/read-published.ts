@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
+import { copyFile, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { Database } from 'node-sqlite3-wasm';
@@ -36,6 +37,23 @@ export async function readPublishedManifest(dir: string): Promise<Manifest> {
   }
 }
 
+// This SQLite locks a file, even to read it, by making a folder beside it. Reading a private copy
+// lets several programs read at once, and lets the published folder be read-only.
+async function readDataset(path: string): Promise<Omit<Published, 'manifest'>> {
+  const scratch = await mkdtemp(join(tmpdir(), 'najik-'));
+  let database: Database | undefined;
+  try {
+    await copyFile(path, join(scratch, 'dataset.db'));
+    database = new Database(join(scratch, 'dataset.db'), { readOnly: true });
+    const all = database.all.bind(database);
+    const query: Query = async (sql) => all(sql);
+    return { city: await readCityData(query), streetGraph: await readStreetGraph(query) };
+  } finally {
+    database?.close();
+    await rm(scratch, { recursive: true });
+  }
+}
+
 /** Reads the folder that `steward build` wrote, and checks the dataset against its manifest. */
 export async function readPublished(dir: string): Promise<Published> {
   const manifest = await readPublishedManifest(dir);
@@ -50,12 +68,5 @@ export async function readPublished(dir: string): Promise<Published> {
   if (!hasSize || sha256Of(await readFile(path)) !== manifest.sha256) {
     throw new Error(`${path} is damaged: it does not match the manifest's size and checksum.`);
   }
-
-  const database = new Database(path, { readOnly: true });
-  try {
-    const query: Query = async (sql) => database.all(sql);
-    return { manifest, city: await readCityData(query), streetGraph: await readStreetGraph(query) };
-  } finally {
-    database.close();
-  }
+  return { manifest, ...(await readDataset(path)) };
 }
