@@ -37,9 +37,7 @@ const ALL_DAY: WrittenSpan = {
 };
 
 function readTime([sun, hour, minute, meridiem]: readonly (string | undefined)[]):
-  | ClockTime
-  | SunEvent
-  | null {
+  ClockTime | SunEvent | null {
   if (sun) return sun as SunEvent;
   const written = Number(hour) * 60 + Number(minute ?? 0);
   if (Number(minute ?? 0) > 59 || written > DAY_MINUTES) return null;

@@ -50,7 +50,7 @@ function isAmbiguous(time: ClockTime | SunEvent): boolean {
 function shows24HourClock(token: HoursToken): boolean {
   if (token.type !== 'span') return false;
   return [token.span.from, token.span.to].some(
-    (time) => typeof time !== 'string' && !time.hasMeridiem && time.minutes >= ONE_PM
+    (time) => typeof time !== 'string' && !time.hasMeridiem && !isAmbiguous(time)
   );
 }
 
@@ -144,6 +144,8 @@ export function readHours(text: string): Hours | null {
   const rules = groupRules(tokens);
   const week = rules && layOutWeek(rules);
   if (!week || closesItsOpenDays(rules)) return null;
-  const closedOnHolidays = rules.some(({ closed, days }) => closed && days.includes(PUBLIC_HOLIDAY));
+  const closedOnHolidays = rules.some(
+    ({ closed, days }) => closed && days.includes(PUBLIC_HOLIDAY)
+  );
   return { week, closedOnHolidays };
 }

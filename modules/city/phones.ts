@@ -22,9 +22,14 @@ const SEPARATOR = /([,;/|&\n]|\bor\b|\band\b)/i;
 const NUMBER_TEXT = /^\(?\+?[\d\s().:–-]+$/;
 const NOT_DIALLED = /[^\d+]/g;
 const SUFFIX = /^\d{1,4}$/;
+const INVISIBLE = /\p{Cf}/gu;
 const SPACES = /\s+/;
 /** An office's lines are numbered close together. */
 const MAX_LINE_GAP = 20;
+
+function countryPrefix(profile: PhoneProfile): string {
+  return `+${getCountryCallingCode(profile.country as CountryCode)}`;
+}
 
 function parseValid(digits: string, profile: PhoneProfile): PhoneNumber | null {
   const number = parsePhoneNumberFromString(digits, profile.country as CountryCode);
@@ -47,10 +52,10 @@ function readNumber(
   const whole = parseValid(digits, profile);
   if (whole) return whole;
 
-  const countryPrefix = `+${getCountryCallingCode(profile.country as CountryCode)}`;
-  const local = digits.startsWith(countryPrefix) ? digits.slice(countryPrefix.length) : digits;
+  const prefix = countryPrefix(profile);
+  const local = digits.startsWith(prefix) ? digits.slice(prefix.length) : digits;
   if (local.startsWith('+') || local.startsWith('0')) return null;
-  return parseValid(countryPrefix + areaCodeAfter(previous, profile) + local, profile);
+  return parseValid(prefix + areaCodeAfter(previous, profile) + local, profile);
 }
 
 /** Spaces stand both inside one number and between two. Every word must belong to a number. */
@@ -77,13 +82,15 @@ function readSpacedNumbers(
 /** In `061-467356/57`, the 57 replaces the last digits. */
 function readSuffix(text: string, previous: PhoneNumber, profile: PhoneProfile): PhoneNumber[] {
   const gap = Math.abs(Number(text) - Number(previous.number.slice(-text.length)));
-  if (isShortCode(text, profile) && gap > MAX_LINE_GAP) return [];
+  if (readShortCode(text, profile) && gap > MAX_LINE_GAP) return [];
   const number = parseValid(previous.number.slice(0, -text.length) + text, profile);
   return number ? [number] : [];
 }
 
-function isShortCode(text: string, profile: PhoneProfile): boolean {
-  return !text.startsWith('+') && profile.emergencyLines.some((line) => line.number === text);
+/** Mappers write `+977 100` too, which would not connect. */
+function readShortCode(text: string, profile: PhoneProfile): string | null {
+  const code = text.replace(`${countryPrefix(profile)} `, '');
+  return profile.emergencyLines.some((line) => line.number === code) ? code : null;
 }
 
 /**
@@ -99,7 +106,7 @@ export function readPhones(raw: string, profile: PhoneProfile): PhoneReading {
   let previous: PhoneNumber | null = null;
   let followsNumber = false;
   for (let i = 0; i < pieces.length; i += 2) {
-    const text = toAsciiDigits(pieces[i].trim());
+    const text = toAsciiDigits(pieces[i]).replace(INVISIBLE, '').trim();
     if (!text) continue;
     const numbers: PhoneNumber[] =
       previous && followsNumber && pieces[i - 1] === '/' && SUFFIX.test(text)
@@ -108,8 +115,9 @@ export function readPhones(raw: string, profile: PhoneProfile): PhoneReading {
     followsNumber = numbers.length > 0;
     previous = numbers.at(-1) ?? previous;
 
+    const shortCode = readShortCode(text, profile);
     if (followsNumber) numbers.forEach(({ number }) => phones.add(number));
-    else if (isShortCode(text, profile)) phones.add(text);
+    else if (shortCode) phones.add(shortCode);
     else unreadable.push(pieces[i].trim());
   }
   return { phones: [...phones], unreadable };
