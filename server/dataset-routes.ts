@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { MANIFEST_FILE } from '@modules/published/file-names';
+import { datasetFile, MANIFEST_FILE } from '@modules/published/file-names';
 
 interface Options {
   readonly dataDir: string;
@@ -15,7 +15,9 @@ export async function datasetRoutes(app: FastifyInstance, { dataDir }: Options):
     reply.header('cache-control', 'no-store').sendFile(MANIFEST_FILE, { cacheControl: false })
   );
   // Each version has a name of its own.
-  app.get<{ Params: { name: string } }>('/:name(^[\\w.-]+).db', ({ params }, reply) =>
-    reply.sendFile(`${params.name}.db`, { maxAge: '1y', immutable: true })
+  app.get<{ Params: { version: string } }>(
+    `/${datasetFile(':version(^[\\d.]+)')}`,
+    ({ params }, reply) =>
+      reply.sendFile(datasetFile(params.version), { maxAge: '1y', immutable: true })
   );
 }

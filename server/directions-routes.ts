@@ -27,7 +27,8 @@ const ROUTE_QUERY = {
     fromLat: LATITUDE,
     toLon: LONGITUDE,
     toLat: LATITUDE,
-    travel: { enum: TRAVEL_MODES, default: 'drive' },
+    // A pattern, unlike an enum, is quoted in the refusal.
+    travel: { type: 'string', pattern: `^(${TRAVEL_MODES.join('|')})$`, default: 'drive' },
   },
 };
 

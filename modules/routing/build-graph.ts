@@ -1,7 +1,7 @@
 import type { StreetNetwork } from '../city/extract';
 import type { CityProfile } from '../city/profile';
 import { type Travel, TRAVEL_MODES } from '../city/route';
-import { largestConnected, withoutDeadEnds } from './build/connectivity';
+import { largestConnected, roadsAt, withoutDeadEnds } from './build/connectivity';
 import { bannedRuns } from './build/restrictions';
 import { buildShapes } from './build/shapes';
 import { buildTopology, type Topology } from './build/topology';
@@ -9,6 +9,7 @@ import {
   BLOCKED,
   encodeGraph,
   JOINED,
+  NO_CHOICE,
   OPEN,
   RESTRICTED,
   ROUNDABOUT,
@@ -67,9 +68,10 @@ function buildLayer(
   const through = largestConnected(topology, rules, openToAll);
   return {
     ...rules,
-    arcs: allowed.map((isAllowed, arc) =>
-      Math.max(isAllowed * OPEN, joined[arc] * JOINED, through[arc] * THROUGH)
-    ),
+    arcs: allowed.map((isAllowed, arc) => {
+      if (!through[arc]) return joined[arc] ? JOINED : isAllowed * OPEN;
+      return roadsAt(topology, through, arcHead[arc]).length === 2 ? NO_CHOICE : THROUGH;
+    }),
     msPerM,
     fastestMsPerM: msPerM.reduce((least, pace) => Math.min(least, pace), SLOWEST_MS_PER_M),
   };

@@ -16,6 +16,8 @@ export const OPEN = 1;
 export const JOINED = 2;
 /** It is no dead end and not for local traffic only, so any trip may pass along it. */
 export const THROUGH = 3;
+/** Only one through road goes on from its end. */
+export const NO_CHOICE = 4;
 
 /** Of a junction: a barrier stands on it. */
 export const BLOCKED = 1;

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import { bboxOf } from '../city/geometry';
-import { THROUGH } from './graph-format';
+import { NO_CHOICE, THROUGH } from './graph-format';
 import { type RoadPoint, shareAlong } from './snap';
 import {
   edgeSeconds,
@@ -50,7 +50,7 @@ function markSideStreets(
       const waitingBefore = waiting.length;
       let isOnThroughRoad = false;
       for (let slot = firstExit[junction]; slot < firstExit[junction + 1]; slot++) {
-        if (arcs[exits[slot]] === THROUGH) isOnThroughRoad = true;
+        if (arcs[exits[slot]] >= THROUGH) isOnThroughRoad = true;
         if (arcs[exits[slot]] | arcs[exits[slot] ^ 1]) waiting.push(exits[slot] >> 1);
       }
       // A barrier or a forbidden turn may keep a trip off the through road, so there the way goes on.
@@ -128,12 +128,16 @@ export function createSearch(graph: StreetGraph): Search {
     const secondsPerY = (METRES_PER_Y * layer.fastestMsPerM) / 1000;
     // A bundler turns each use of an import into a call, which the loop below would feel.
     const [turnSeconds, uTurnS, secondsPerDmMs] = [TURN_SECONDS, U_TURN_S, SECONDS_PER_DM_MS];
-    const through = THROUGH;
+    const [through, noChoice, holdsTarget] = [THROUGH, NO_CHOICE, HOLDS_TARGET];
+    /** Arcs with only one way on are followed at once, which spares most of the queue's work. */
+    const following: number[] = [];
+    let followingCount = 0;
     const paths = new Map<number, Path>();
     let missing = Math.min(limit, targets.length);
 
     while (missing > 0) {
-      const arc = queue.pop();
+      const isEarly = followingCount > 0;
+      const arc = isEarly ? following[--followingCount] : queue.pop();
       if (arc === undefined) break;
       if (arc < 0) {
         const target = ~arc;
@@ -147,7 +151,7 @@ export function createSearch(graph: StreetGraph): Search {
         continue;
       }
       if (settled[arc] !== 0) continue;
-      settled[arc] = 1;
+      if (!isEarly) settled[arc] = 1;
 
       const junction = arcHead[arc];
       const hasRules = junctions[junction] !== 0;
@@ -156,19 +160,29 @@ export function createSearch(graph: StreetGraph): Search {
       for (let slot = firstExit[junction], end = firstExit[junction + 1]; slot < end; slot++) {
         const next = exits[slot];
         const edge = next >> 1;
-        if (arcs[next] < through && (marks[edge] === 0 || arcs[next] === 0)) continue;
+        const grade = arcs[next];
+        const mark = marks[edge];
+        if (grade < through && (mark === 0 || grade === 0)) continue;
+        const head = arcHead[next];
+        // Turning back gains nothing, unless a turn was forbidden back there.
+        if (next === (arc ^ 1) && junctions[head] === 0) continue;
         if (hasRules && !mayTurn(layer, junction, arc, next, cameFrom)) continue;
         const startS = reachedS + turnSeconds[(arcBearing[next] - backBearing) & 255];
-        if (marks[edge] >= HOLDS_TARGET) passTargets(next, arc, startS, 0);
+        if (mark >= holdsTarget) passTargets(next, arc, startS, 0);
 
         const endS = startS + edgeLengthDm[edge] * msPerM[edge] * secondsPerDmMs;
-        const head = arcHead[next];
+        const soonestS = junctionS[head];
         // Whoever got there a whole U-turn sooner is ahead on every way out.
-        if (endS > junctionS[head] + uTurnS && junctions[head] === 0) continue;
-        if (!(endS < arcS[next]) || settled[next] !== 0) continue;
-        if (endS < junctionS[head]) junctionS[head] = endS;
+        if (endS > soonestS + uTurnS && junctions[head] === 0) continue;
+        const knownS = arcS[next];
+        if (!(endS < knownS) || settled[next] !== 0) continue;
+        if (endS < soonestS) junctionS[head] = endS;
         arcS[next] = endS;
         cameFrom[next] = arc;
+        if (grade === noChoice && knownS === Infinity) {
+          following[followingCount++] = next;
+          continue;
+        }
 
         const x = junctionX[head];
         const y = junctionY[head];

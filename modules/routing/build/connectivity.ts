@@ -57,23 +57,35 @@ export function largestConnected(
   return connected;
 }
 
+/** The exits of a junction whose edges have one of the given arcs, in either direction. */
+export function roadsAt(
+  { firstExit, exits }: Topology,
+  arcs: Uint8Array,
+  junction: number
+): number[] {
+  const roads: number[] = [];
+  for (let slot = firstExit[junction]; slot < firstExit[junction + 1]; slot++) {
+    if (arcs[exits[slot]] || arcs[exits[slot] ^ 1]) roads.push(exits[slot]);
+  }
+  return roads;
+}
+
 /** Peels away dead ends, and the streets that lead only to dead ends. */
 export function withoutDeadEnds(
-  { arcHead, firstExit, exits }: Topology,
+  topology: Topology,
   { junctions }: TurnRules,
   arcs: Uint8Array
 ): Uint8Array {
   const kept = arcs.slice();
   const waiting = Array.from(junctions.keys());
   for (const junction of waiting) {
-    const left: number[] = [];
-    for (let slot = firstExit[junction]; slot < firstExit[junction + 1]; slot++) {
-      if (kept[exits[slot]] || kept[exits[slot] ^ 1]) left.push(exits[slot]);
-    }
+    const roads = roadsAt(topology, kept, junction);
+    if (roads.length !== 1) continue;
+    const mouth = topology.arcHead[roads[0]];
     // Beside a forbidden turn, a dead end may be the nearest place to turn round.
-    if (left.length !== 1 || junctions[arcHead[left[0]]] !== 0) continue;
-    kept[left[0]] = kept[left[0] ^ 1] = 0;
-    waiting.push(arcHead[left[0]]);
+    if (junctions[mouth] !== 0) continue;
+    kept[roads[0]] = kept[roads[0] ^ 1] = 0;
+    waiting.push(mouth);
   }
   return kept;
 }
