@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { TileFiles } from '../tile-files';
+
+export function openTileFiles(cityId: string): TileFiles {
+  const folder = new Directory(Paths.document, 'tiles', cityId);
+  return {
+    folderUri: folder.uri,
+    async sizeOf(key) {
+      const file = new File(folder, key);
+      return file.exists ? file.size : null;
+    },
+    async read(key) {
+      const file = new File(folder, key);
+      return file.exists ? `data:image/png;base64,${await file.base64()}` : null;
+    },
+    async write(key, png) {
+      const draft = new File(folder, `${key}.part`);
+      draft.create({ intermediates: true, overwrite: true });
+      draft.write(png);
+      draft.moveSync(new File(folder, key), { overwrite: true });
+    },
+    async removeAll() {
+      if (folder.exists) folder.delete();
+    },
+    freeBytes: async () => Paths.availableDiskSpace,
+    // The system never clears the documents folder.
+    protect: async () => {},
+  };
+}
