@@ -11,4 +11,6 @@ export const city = {
     title: 'Najik is open in another tab',
     body: 'Carry on there, or close that tab and this one takes over.',
   },
+  updated: 'The places were updated. Settings shows what changed.',
+  updateReady: 'Newer places are ready. Download them in Settings.',
 };

@@ -1,1 +1,87 @@
-export const settings = {};
+export const settings = {
+  dataset: {
+    title: 'Places',
+    saved: '{{count}} places, saved on this device',
+    version: 'Version',
+    published: 'Published',
+    checked: 'Checked',
+    never: 'Not yet',
+    noServer: 'This copy of Najik gets new places with each new version of the app.',
+  },
+  update: {
+    check: 'Check for updates',
+    checking: 'Checking…',
+    downloading: 'Downloading…',
+    installing: 'Installing…',
+    percent: '{{value}}%',
+    current: 'You have the latest places',
+    needsNewerApp: 'This update needs a newer Najik',
+    needsNewerAppDetail: 'Update the app to get it. The places you have keep working.',
+    held: 'An update of {{size}} is waiting for Wi-Fi',
+    heldUnknown: 'An update of {{size}} is ready',
+    insist: 'Download now',
+    failed: 'Update failed, try later',
+    fault: {
+      connection: 'The server did not answer as it should. Your places and edits are unchanged.',
+      damaged:
+        'What arrived was not a whole update. This network may want you to sign in first. Your places and edits are unchanged.',
+      storage:
+        'It could not be saved, so this device may be full. Your places and edits are unchanged.',
+    },
+    installed: 'Places updated',
+    places: {
+      added: '{{count}} added',
+      changed: '{{count}} changed',
+      removed: '{{count}} removed',
+    },
+    noPlaceChanged: 'No place changed in this version.',
+    edits: {
+      published_one: '{{count}} of your edits is now published.',
+      published_other: '{{count}} of your edits are now published.',
+      conflict_one: '{{count}} of your edits differs from a newer value. See My Edits.',
+      conflict_other: '{{count}} of your edits differ from a newer value. See My Edits.',
+      placeRemoved_one: '{{count}} of your edits is of a place that was removed.',
+      placeRemoved_other: '{{count}} of your edits are of places that were removed.',
+    },
+  },
+  wifiOnly: {
+    title: 'Update over Wi-Fi only',
+    detail: 'Najik looks for an update once a week.',
+    unknown: 'This device cannot tell Wi-Fi from mobile data, so updates wait until you ask.',
+  },
+  directions: {
+    title: 'Directions',
+    onPhone: 'Work out routes on this phone',
+    onPhoneDetail: 'Uses the saved streets, needs no signal and sends nothing.',
+  },
+  language: 'Language',
+  units: { title: 'Units', metric: 'Kilometres', imperial: 'Miles' },
+  about: {
+    title: 'About the data',
+    age: 'Most of this data is from {{date}}',
+    ageYears_one: 'That is over a year ago. Numbers and hours change, so call ahead when you can.',
+    ageYears_other:
+      'That is over {{count}} years ago. Numbers and hours change, so call ahead when you can.',
+    ageRecent: 'A place may have been checked long before that, so call ahead when you can.',
+    sources: 'Sources',
+    sourceFiles_one: '{{count}} file, {{dates}}',
+    sourceFiles_other: '{{count}} files, {{dates}}',
+    noPlaces: 'Streets or wards',
+    osm: '© OpenStreetMap contributors',
+    licence: 'Open Database License (ODbL)',
+    thanks: 'With thanks to',
+    linkFailed: 'The page could not be opened: {{url}}',
+  },
+  privacy: {
+    title: 'What leaves this device',
+    routes: 'The two ends of a route',
+    routesDetail: 'When you ask for directions, unless routes are worked out on this phone.',
+    requests: 'Requests for map tiles and updates',
+    requestsDetail:
+      'A tile shows which part of the map you are looking at. A saved map needs none.',
+    edits: 'Edits that you export',
+    editsDetail: 'Only to whom you send the file. It holds nothing about you.',
+    note: 'Najik has no accounts, ads or analytics.',
+  },
+  appVersion: 'Najik {{version}} · free for everyone',
+};

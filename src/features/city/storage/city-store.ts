@@ -9,6 +9,7 @@ import type { Database } from '@/services/databases';
 import { perServices } from '@/services/per-services';
 
 import { byId } from '../core/by-id';
+import { summarizeUpdate, type UpdateSummary } from '../core/update-summary';
 import { writeEdits } from './edit-table';
 import { type DatasetFile, installDataset, type StoredCity } from './install-dataset';
 import { loadCity } from './load-city';
@@ -37,7 +38,7 @@ interface CityStore {
   readonly retry: () => void;
   /** Each write shows only once it is stored. It rejects, with nothing changed, if it cannot be. */
   readonly changeEdits: (change: EditsChange) => Promise<void>;
-  readonly install: (file: DatasetFile) => Promise<void>;
+  readonly install: (file: DatasetFile) => Promise<UpdateSummary>;
 }
 
 export function opened({ state }: CityStore): OpenCity {
@@ -103,11 +104,17 @@ export const cityStoreOf = perServices((services) => {
     store.setState({ state: { ...before, edits, city } });
   }
 
+  async function install(file: DatasetFile): Promise<UpdateSummary> {
+    const before = opened(store.getState());
+    show(await installDataset(services, database, file));
+    return summarizeUpdate(before, opened(store.getState()));
+  }
+
   const store = createStore<CityStore>(() => ({
     state: { status: 'opening' },
     retry: databases.restart ?? open,
     changeEdits: (change) => inTurn(() => changeEdits(change)),
-    install: (file) => inTurn(async () => show(await installDataset(services, database, file))),
+    install: (file) => inTurn(() => install(file)),
   }));
   void open();
   return store;

@@ -71,10 +71,10 @@ export function installDataset(
     await database
       .transaction(async () => {
         await database.exec(REPLACE_SQL);
-        await database.query(
-          'INSERT INTO installed_dataset (cityId, version, formatVersion) VALUES (?, ?, ?)',
-          [cityId, manifest.version, FORMAT_VERSION]
-        );
+        await database.query('INSERT INTO installed_dataset VALUES (?, ?)', [
+          cityId,
+          FORMAT_VERSION,
+        ]);
         await writeEdits(database, before, edits);
       })
       .finally(() => database.exec('DETACH incoming'));

@@ -7,7 +7,6 @@ import type { Database } from '@/services/databases';
 export const MIGRATIONS: readonly string[] = [
   `CREATE TABLE installed_dataset (
      cityId TEXT NOT NULL,
-     version TEXT NOT NULL,
      formatVersion INTEGER NOT NULL
    );
    CREATE TABLE local_edits (
