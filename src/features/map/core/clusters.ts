@@ -1,4 +1,4 @@
-import { STREET_ZOOM, toWorld, worldSize } from './camera';
+import { toWorld, worldSize } from './camera';
 import { createGrouping, type Points, type Reach } from './grouping';
 import type { PlacePoints } from './place-points';
 import type { MapView } from './scene';
@@ -11,12 +11,16 @@ export const CLUSTER_FROM = 50;
 // In screen points. Clusters are wider than they are tall, and so is the room between them.
 const URGENT_REACH: Reach = { x: 74, y: 44 };
 const QUIET_REACH: Reach = { x: 124, y: 92 };
-const CLEARANCE: Reach = { x: 66, y: 38 };
+const CLOSE_REACH: Reach = { x: 80, y: 54 };
+const AROUND_CLUSTER: Reach = { x: 78, y: 38 };
+const AROUND_SINGLE: Reach = { x: 58, y: 34 };
+const URGENT_APART_FROM_ZOOM = 15;
+const CLOSE_FROM_ZOOM = 17;
 /** Markers this far beyond the edge are drawn too, so that a short pan finds them there. */
 const OVERSCAN = 64;
 
 /**
- * Hospitals, police and fire cluster only with each other, and from street zoom not at all. The
+ * Hospitals, police and fire cluster only with each other, and only while the map is far out. The
  * other places gather in the room between them. The view plays no part, so a pan changes nothing.
  */
 function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number): Cluster[] {
@@ -24,21 +28,23 @@ function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number):
     x: (x * times) / worldSize(zoom),
     y: (y * times) / worldSize(zoom),
   });
+  const apart = zoom >= URGENT_APART_FROM_ZOOM;
+  const reach = zoom >= CLOSE_FROM_ZOOM ? CLOSE_REACH : QUIET_REACH;
   const urgentPlaces: number[] = [];
   const quietPlaces: number[] = [];
   for (let i = 0; i < shown.length; i++)
     (points.ranks[shown[i]] === 0 ? urgentPlaces : quietPlaces).push(shown[i]);
 
   const urgent = createGrouping(points, scaled(URGENT_REACH), urgentPlaces.length);
-  const taken = createGrouping(points, scaled(CLEARANCE), urgentPlaces.length);
+  const taken = createGrouping(points, scaled(apart ? AROUND_SINGLE : AROUND_CLUSTER), urgentPlaces.length);
   urgentPlaces.forEach((place) => {
-    const group = zoom < STREET_ZOOM ? urgent.near(place) : undefined;
+    const group = apart ? undefined : urgent.near(place);
     if (group) return void group.push(place);
     urgent.open([place]);
     taken.open([place]);
   });
 
-  const quiet = createGrouping(points, scaled(QUIET_REACH), quietPlaces.length);
+  const quiet = createGrouping(points, scaled(reach), quietPlaces.length);
   const covered: number[] = [];
   quietPlaces.forEach((place) => {
     const group = quiet.near(place);
@@ -50,7 +56,7 @@ function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number):
   // A marker on one of these would lie under an urgent one, so they look further for a group.
   const wider = createGrouping(
     points,
-    scaled(QUIET_REACH, 1.5),
+    scaled(reach, 1.5),
     quiet.groups.length + covered.length
   );
   quiet.groups.forEach(wider.open);

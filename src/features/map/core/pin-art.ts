@@ -30,7 +30,7 @@ export interface PinArt {
 const DISC_BY_RANK = [34, 28, 26, 22];
 const SELECTED_DISC = 46;
 /** Google Maps wants a marker's anchor inside its image, so parts off the middle get this width. */
-export const OFFSET_PART_WIDTH = 80;
+export const OFFSET_PART_WIDTH = 96;
 export const COUNT_FONT_SIZE = 13;
 const DIGIT_WIDTH = 8;
 const { onColor: WHITE, text: INK, action: BLUE } = THEMES.light;
@@ -64,7 +64,7 @@ function roundArt(name: string, size: number, markup: string): PinArt {
 }
 
 const PLATES = {
-  urgent: { height: 34, firstIcon: 17, iconStep: 22, beforeCount: 19, afterCount: 10 },
+  urgent: { height: 34, firstIcon: 17, iconStep: 25, beforeCount: 19, afterCount: 10 },
   quiet: { height: 26, firstIcon: 15, iconStep: 17, beforeCount: 11, afterCount: 8 },
 };
 
