@@ -1,5 +1,6 @@
 import { bboxOf, RADIANS_PER_DEGREE } from '@modules/city/geometry';
 import type { BBox, LonLat } from '@modules/city/model';
+import { TILE_POINTS, toWorld } from '@modules/city/tile-grid';
 import type { Position } from 'geojson';
 
 import type { Camera, MapView } from './scene';
@@ -39,15 +40,10 @@ function clamp(value: number, least: number, most: number): number {
 }
 
 export function worldSize(zoom: number): number {
-  return 256 * 2 ** zoom;
+  return TILE_POINTS * 2 ** zoom;
 }
 
-/** Web Mercator, from 0 to 1 eastwards and southwards. */
-export function toWorld([lon, lat]: Position): [x: number, y: number] {
-  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)];
-}
-
-export function fromWorld(x: number, y: number): LonLat {
+function fromWorld(x: number, y: number): LonLat {
   return [(x - 0.5) * 360, Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE];
 }
 

@@ -1,4 +1,6 @@
-import { toWorld, worldSize } from './camera';
+import { toWorld } from '@modules/city/tile-grid';
+
+import { worldSize } from './camera';
 import { createGrouping, type Points, type Reach } from './grouping';
 import type { PlacePoints } from './place-points';
 import type { MapView } from './scene';
@@ -36,7 +38,11 @@ function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number):
     (points.ranks[shown[i]] === 0 ? urgentPlaces : quietPlaces).push(shown[i]);
 
   const urgent = createGrouping(points, scaled(URGENT_REACH), urgentPlaces.length);
-  const taken = createGrouping(points, scaled(apart ? AROUND_SINGLE : AROUND_CLUSTER), urgentPlaces.length);
+  const taken = createGrouping(
+    points,
+    scaled(apart ? AROUND_SINGLE : AROUND_CLUSTER),
+    urgentPlaces.length
+  );
   urgentPlaces.forEach((place) => {
     const group = apart ? undefined : urgent.near(place);
     if (group) return void group.push(place);
@@ -54,11 +60,7 @@ function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number):
   });
 
   // A marker on one of these would lie under an urgent one, so they look further for a group.
-  const wider = createGrouping(
-    points,
-    scaled(reach, 1.5),
-    quiet.groups.length + covered.length
-  );
+  const wider = createGrouping(points, scaled(reach, 1.5), quiet.groups.length + covered.length);
   quiet.groups.forEach(wider.open);
   covered.forEach((place) => {
     const group = wider.near(place);

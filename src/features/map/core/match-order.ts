@@ -1,6 +1,6 @@
 import type { LonLat } from '@modules/city/model';
+import { toWorld } from '@modules/city/tile-grid';
 
-import { toWorld } from './camera';
 import type { PlacePoints } from './place-points';
 
 /** Steps of about a metre across the world. */

@@ -1,7 +1,7 @@
 import { kindOf } from '@modules/city/kind-of';
 import type { Place } from '@modules/city/model';
+import { toWorld } from '@modules/city/tile-grid';
 
-import { toWorld } from './camera';
 import type { Points } from './grouping';
 
 /** What clustering and sorting need of each place, in the order of the city's places. */

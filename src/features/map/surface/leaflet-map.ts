@@ -1,13 +1,15 @@
 import * as L from 'leaflet';
 
 import { MOTION_MS } from '@/constants/theme';
+import type { TileStore } from '@/features/offline-map/storage/tile-store';
 
 import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from '../core/camera';
-import type { Camera, CameraMove, MapScene, SurfaceEvents } from '../core/scene';
+import type { CameraMove, MapScene, SurfaceEvents } from '../core/scene';
 import { latLngOf, layersOf } from './leaflet-layers';
+import { StoredTileLayer } from './leaflet-tiles';
 
 export interface LeafletMap {
-  readonly map: L.Map;
+  readonly sharpenTiles: () => void;
   readonly draw: (scene: MapScene) => void;
   readonly remove: () => void;
 }
@@ -15,7 +17,8 @@ export interface LeafletMap {
 /** A Leaflet map that is brought into step with each scene by adding and removing what differs. */
 export function createLeafletMap(
   container: HTMLElement,
-  start: Camera,
+  { camera: start, bbox }: MapScene,
+  tileImage: TileStore['tileImage'],
   events: SurfaceEvents
 ): LeafletMap {
   const motion = !matchMedia('(prefers-reduced-motion: reduce)').matches;
@@ -35,8 +38,9 @@ export function createLeafletMap(
     zoomControl: false,
     zoomSnap: ZOOM_STEP,
   });
+  const tiles = new StoredTileLayer(bbox, tileImage).addTo(map);
   const drawn = new Map<string, L.Layer>();
-  let serial: number | null = null;
+  let { serial } = start;
   let zooming = false;
   let waiting: CameraMove | null = null;
 
@@ -65,9 +69,9 @@ export function createLeafletMap(
   resizes.observe(container);
 
   return {
-    map,
+    sharpenTiles: () => tiles.sharpen(),
     draw(scene) {
-      if (serial !== null && scene.camera.serial !== serial) move(scene.camera);
+      if (scene.camera.serial !== serial) move(scene.camera);
       serial = scene.camera.serial;
 
       const wanted = layersOf(scene, events.onPinPress);

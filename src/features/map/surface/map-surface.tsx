@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { SurfaceProps } from '../core/scene';
-import LeafletSurface from './leaflet-surface';
+import { LeafletSurface } from './leaflet-surface';
 import { NativeSurface } from './native-surface';
 
 /** On Android, react-native-maps crashes without a Google key, so there Leaflet draws in a web view. */

@@ -1,10 +1,13 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_PIXELS } from '@modules/city/tile-grid';
+import { Fragment, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import NativeMap from 'react-native-maps';
+import NativeMap, { UrlTile } from 'react-native-maps';
 
+import { TILE_URL } from '@/constants/config';
 import { MOTION_MS } from '@/constants/theme';
+import { useTiles } from '@/features/offline-map/hooks/use-tiles';
 
-import { MAX_ZOOM, MIN_ZOOM } from '../core/camera';
+import { bboxOfView, MAX_ZOOM } from '../core/camera';
 import { isPressable } from '../core/pin-art';
 import type { SurfaceProps } from '../core/scene';
 import { NativeCaption, NativePin } from './native-markers';
@@ -26,6 +29,9 @@ export function NativeSurface({
   const [initialRegion] = useState(() => regionOf(view));
   const [ready, setReady] = useState(false);
 
+  const { saveView, revision, folderUri } = useTiles();
+  useEffect(() => void saveView(bboxOfView(view), view.zoom), [saveView, view, revision]);
+
   const move = useEffectEvent(() => {
     const { camera } = scene;
     map.current?.animateToRegion(
@@ -44,7 +50,7 @@ export function NativeSurface({
       initialRegion={initialRegion}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       maxZoomLevel={MAX_ZOOM + ZOOM_SHIFT}
-      minZoomLevel={MIN_ZOOM + ZOOM_SHIFT}
+      minZoomLevel={MIN_TILE_ZOOM + ZOOM_SHIFT}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
       onPress={({ nativeEvent: { action, coordinate } }) => {
@@ -61,8 +67,20 @@ export function NativeSurface({
       style={StyleSheet.absoluteFill}
       toolbarEnabled={false}
     >
-      {/* iOS draws overlays in the order that they came, so the shade must come first again. */}
-      <NativeOverlays key={scene.scheme} scene={scene} />
+      {/* A new layer reads the folder again. iOS stacks overlays as they come, so they follow it. */}
+      <Fragment key={`${revision} ${scene.scheme}`}>
+        <UrlTile
+          maximumNativeZ={MAX_TILE_ZOOM}
+          // The tile store does the fetching: the library on iOS would keep an error page as a tile.
+          offlineMode
+          shouldReplaceMapContent
+          tileCachePath={folderUri}
+          tileSize={TILE_PIXELS}
+          urlTemplate={TILE_URL}
+          zIndex={-1}
+        />
+        <NativeOverlays scene={scene} />
+      </Fragment>
       {scene.pins.map((pin) => (
         <NativePin
           key={pin.id}

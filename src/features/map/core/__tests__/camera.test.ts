@@ -1,6 +1,7 @@
+import { toWorld } from '@modules/city/tile-grid';
 import fc from 'fast-check';
 
-import { cameraFor, MAX_ZOOM, openCenter, toWorld, worldSize } from '../camera';
+import { cameraFor, MAX_ZOOM, openCenter, worldSize } from '../camera';
 
 const VIEW = { center: [83.98, 28.21], zoom: 15, width: 390, height: 780 };
 const INSETS = { top: 120, bottom: 330, left: 0 };
