@@ -70,6 +70,10 @@ export function bboxOfView(view: MapView): BBox {
   ];
 }
 
+export function overlapOf(a: BBox, b: BBox): BBox {
+  return [Math.max(a[0], b[0]), Math.max(a[1], b[1]), Math.min(a[2], b[2]), Math.min(a[3], b[3])];
+}
+
 /** The point in the middle of what the insets leave open. */
 export function openCenter(camera: Camera, { top, bottom, left }: MapInsets): LonLat {
   return offsetFrom(camera, left / 2, (top - bottom) / 2);

@@ -7,7 +7,7 @@ import { TILE_URL } from '@/constants/config';
 import { MOTION_MS } from '@/constants/theme';
 import { useTiles } from '@/features/offline-map/hooks/use-tiles';
 
-import { bboxOfView, MAX_ZOOM } from '../core/camera';
+import { bboxOfView, MAX_ZOOM, overlapOf } from '../core/camera';
 import { isPressable } from '../core/pin-art';
 import type { SurfaceProps } from '../core/scene';
 import { NativeCaption, NativePin } from './native-markers';
@@ -30,7 +30,9 @@ export function NativeSurface({
   const [ready, setReady] = useState(false);
 
   const { saveView, revision, folderUri } = useTiles();
-  useEffect(() => void saveView(bboxOfView(view), view.zoom), [saveView, view, revision]);
+  useEffect(() => {
+    void saveView(overlapOf(bboxOfView(view), scene.bbox), view.zoom);
+  }, [saveView, view, scene.bbox, revision]);
 
   const move = useEffectEvent(() => {
     const { camera } = scene;
