@@ -17,25 +17,25 @@ SELECT json_object(
 ) AS json FROM dataset_meta`;
 
 // Handing rows over one by one is the slow part of SQLite in a browser, and this runs at every
-// launch. So SQLite packs the whole city into one JSON text, with each place as a bare array.
+// launch. So SQLite packs the whole city into one row of JSON, with each place as a bare array.
 const CITY_SQL = `
-SELECT json_object(
-  'meta', json_object(
+SELECT
+  json_object(
     'version', version, 'publishedAt', publishedAt, 'placeCount', placeCount,
-    'sources', json(sources)),
-  'profile', json(profile),
-  'bounds', (SELECT json_object('polygon', json(polygon), 'bbox', json(bbox)) FROM city_bounds),
-  'wards', (SELECT json_group_array(json_object(
+    'sources', json(sources)) AS meta,
+  profile,
+  (SELECT json_object('polygon', json(polygon), 'bbox', json(bbox)) FROM city_bounds) AS bounds,
+  (SELECT json_group_array(json_object(
     'id', id, 'name', name, 'localName', localName, 'number', number, 'polygon', json(polygon),
     'labelPoint', json(labelPoint), 'localities', json(localities),
-    'neighbourIds', json(neighbourIds))) FROM wards),
-  'localities', (SELECT json_group_array(json_object(
-    'name', name, 'localName', localName, 'lon', lon, 'lat', lat)) FROM localities),
-  'places', (SELECT json_group_array(json_array(
+    'neighbourIds', json(neighbourIds))) FROM wards) AS wards,
+  (SELECT json_group_array(json_object(
+    'name', name, 'localName', localName, 'lon', lon, 'lat', lat)) FROM localities) AS localities,
+  (SELECT json_group_array(json_array(
     id, name, localName, json(otherNames), category, subtype, lat, lon, wardId, json(services),
     json(phones), json(unreadablePhones), openingHours, website, emergency, emergencyScope,
-    lastVerified, source, note, operatorType, beds, address, speciality)) FROM places)
-) AS json FROM dataset_meta`;
+    lastVerified, source, note, operatorType, beds, address, speciality)) FROM places) AS places
+FROM dataset_meta`;
 
 /** The columns of `places`, in the order that `CITY_SQL` lists them. */
 type PackedPlace = readonly never[];
@@ -76,17 +76,16 @@ async function onlyRow(query: Query, sql: string): Promise<Row> {
   return row;
 }
 
-async function queryJson<T>(query: Query, sql: string): Promise<T> {
-  return JSON.parse((await onlyRow(query, sql)).json as string);
-}
-
 /** What to check a download against its manifest with. `placeCount` counts the rows. */
-export function readDatasetHeader(query: Query): Promise<DatasetHeader> {
-  return queryJson(query, HEADER_SQL);
+export async function readDatasetHeader(query: Query): Promise<DatasetHeader> {
+  return JSON.parse((await onlyRow(query, HEADER_SQL)).json as string);
 }
 
 export async function readCityData(query: Query): Promise<CityData> {
-  const city = await queryJson<PackedCity>(query, CITY_SQL);
+  const columns = Object.entries(await onlyRow(query, CITY_SQL));
+  const city = Object.fromEntries(
+    columns.map(([name, json]) => [name, JSON.parse(json as string)])
+  ) as PackedCity;
   return { ...city, places: city.places.map((row) => unpackPlace(row, city.meta.version)) };
 }
 
