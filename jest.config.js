@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_BACKEND_URL = 'https://backend.test';
+
 /** Packages that ship only code that Jest must transform. */
 const UNTRANSPILED = [
   'react-native',

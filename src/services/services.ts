@@ -4,6 +4,7 @@ import type { CityProfile } from '@modules/city/profile';
 import type { RouteService, SavedStreets } from '@modules/city/route';
 
 import type { DatabaseService } from './databases';
+import type { TileFiles } from './tile-files';
 
 /** The city that this build ships with. The profile is here so that SOS needs no database. */
 export interface BundledCity {
@@ -76,6 +77,7 @@ export interface Services {
   /** The bytes of a file that ships with the app. */
   readonly readAsset: (asset: number) => Promise<Uint8Array<ArrayBuffer>>;
   readonly sha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
+  readonly openTileFiles: (cityId: string) => TileFiles;
   readonly position: PositionService;
   readonly network: NetworkService;
   readonly links: LinkService;

@@ -15,6 +15,7 @@ import { TOWN_CENTRE } from '../../dev/practice-town/landmarks';
 import { TOWN_PROFILE } from '../../dev/practice-town/town-profile';
 import { fixedRouteService } from '../fixed-route-service';
 import { createDatabases, sha256 } from './databases';
+import { createTileFiles } from './tile-files';
 
 const DATASET_ASSET = 1;
 
@@ -64,6 +65,7 @@ export function createServices(overrides: Partial<Services> = {}): Services {
     readAsset: async (asset) =>
       new Uint8Array(asset === DATASET_ASSET ? readFileSync(join(townDir, manifest.url)) : []),
     sha256,
+    openTileFiles: () => createTileFiles(),
     position: createPosition(),
     network: { connection: async () => ({ online: true, wifi: true }), watch: () => () => {} },
     links: {

@@ -11,6 +11,7 @@ import { position } from './position';
 import { readAsset } from './read-asset';
 import { sha256 } from './sha256';
 import { sharing } from './sharing';
+import { openTileFiles } from './tile-files';
 
 /** What the phone or browser itself provides. The entry adds the city and routing. */
 export const deviceServices: Omit<Services, 'bundledCity' | 'routes' | 'openSavedStreets'> = {
@@ -18,6 +19,7 @@ export const deviceServices: Omit<Services, 'bundledCity' | 'routes' | 'openSave
   databases,
   readAsset,
   sha256,
+  openTileFiles,
   position,
   network,
   links,

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AutomaticUpdates } from '@/features/city/components/automatic-updates';
 import { CityGate } from '@/features/city/components/city-gate';
 import { CityProvider } from '@/features/city/components/city-provider';
 import { SosHelp } from '@/features/nearby/components/sos-help';
@@ -40,6 +41,7 @@ function Screens(): ReactElement {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.ground } }}
       />
+      <AutomaticUpdates />
     </CityGate>
   );
 }
