@@ -6,6 +6,7 @@ import type { ServerConfig } from './config';
 import { datasetRoutes } from './dataset-routes';
 import { directionsRoutes } from './directions-routes';
 import { watchPublishedStreets } from './published-streets';
+import { tileRoutes } from './tile-routes';
 import { webRoutes } from './web-routes';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -34,6 +35,7 @@ export async function createServer(
   await app.register(cors, { origin: '*', methods: ['GET', 'HEAD'] });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(datasetRoutes, { dataDir });
+  await app.register(tileRoutes, { dataDir });
   await app.register(directionsRoutes, { service: streets, routesPerMinute });
   if (webDir) await app.register(webRoutes, { webDir });
   return app;

@@ -4,11 +4,14 @@ import type { Position } from 'geojson';
 
 import type { MapFeature } from '../city/extract';
 import type { BBox, CityData, Tags } from '../city/model';
-import { toWorld } from '../city/tile-grid';
-import { type Layer, layerOf } from './layers';
+import { TILE_POINTS, toWorld } from '../city/tile-grid';
+import { isCoastline, type Layer, layerOf } from './layers';
+import { seaOf } from './sea';
 
 /** The world's width in the base map's whole-number units. One is a quarter pixel at zoom 16. */
-export const WORLD_UNITS = 2 ** 27;
+const WORLD_UNITS = 2 ** 27;
+
+const OTHER_SCRIPT = /[^\p{Script=Latin}\P{Letter}]/u;
 
 export interface Shape {
   readonly layer: Layer;
@@ -16,12 +19,16 @@ export interface Shape {
   readonly parts: readonly number[][];
   /** The name in Latin script and in the city's own, as far as the data has them. */
   readonly names?: readonly string[];
-  readonly level?: 'tunnel' | 'bridge';
+  readonly tunnel?: true;
 }
 
 export interface Basemap {
   readonly bbox: BBox;
   readonly shapes: readonly Shape[];
+}
+
+export function pointsPerUnit(z: number): number {
+  return (TILE_POINTS * 2 ** z) / WORLD_UNITS;
 }
 
 function project(points: readonly Position[]): number[] {
@@ -35,23 +42,27 @@ function project(points: readonly Position[]): number[] {
 
 function namesOf(tags: Tags, localLanguage: string): string[] | undefined {
   const names = [tags['name:en'], tags.name, tags[`name:${localLanguage}`]].filter(Boolean);
-  return names.length > 0 ? [...new Set(names)] : undefined;
+  const latin = names.find((name) => !OTHER_SCRIPT.test(name));
+  const local = names.findLast((name) => OTHER_SCRIPT.test(name));
+  return names.length > 0 ? [latin, local].filter((name) => name !== undefined) : undefined;
 }
 
-function shapeOf({ tags, geometry }: MapFeature, localLanguage: string): Shape | null {
-  // A closed way comes as an area even when it is a line: a roundabout, an island's coast.
+function linesOf({ geometry }: MapFeature): Position[][] {
+  if (geometry.type === 'MultiPolygon') return geometry.coordinates.flat();
+  return [geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates];
+}
+
+function shapeOf(feature: MapFeature, localLanguage: string): Shape | null {
+  const { tags, geometry } = feature;
+  // A closed way comes as an area even when it is a line: a roundabout, a path around a pond.
   const mayBeLine = geometry.type === 'MultiPolygon' && tags.area !== 'yes';
   const layer = layerOf(tags, geometry.type) ?? (mayBeLine && layerOf(tags, 'LineString'));
   if (!layer) return null;
-  const lines =
-    geometry.type === 'MultiPolygon'
-      ? geometry.coordinates.flat()
-      : [geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates];
   return {
     layer,
-    parts: lines.map(project),
+    parts: linesOf(feature).map(project),
     names: layer === 'building' ? undefined : namesOf(tags, localLanguage),
-    level: (['tunnel', 'bridge'] as const).find((key) => (tags[key] ?? 'no') !== 'no'),
+    tunnel: ['yes', 'culvert'].includes(tags.tunnel) || undefined,
   };
 }
 
@@ -60,7 +71,11 @@ export function packBasemap(
   features: readonly MapFeature[],
   { bounds, profile }: Pick<CityData, 'bounds' | 'profile'>
 ): Uint8Array {
-  const shapes = features.flatMap((feature) => shapeOf(feature, profile.languages[0]) ?? []);
+  const coastlines = features.filter(({ tags }) => isCoastline(tags)).flatMap(linesOf);
+  const sea = seaOf(coastlines, bounds.bbox);
+  const shapes = features
+    .concat(sea ? { tags: { natural: 'water' }, geometry: sea } : [])
+    .flatMap((feature) => shapeOf(feature, profile.languages[0]) ?? []);
   return gzipSync(JSON.stringify({ bbox: bounds.bbox, shapes } satisfies Basemap), { level: 1 });
 }
 

@@ -37,7 +37,6 @@ const LAYER_TAGS = {
     pier: { man_made: ['pier', 'breakwater'] },
     river: { waterway: ['river'] },
     stream: { waterway: ['stream', 'canal'] },
-    coast: { natural: ['coastline'] },
   },
   Point: {
     town: { place: ['city', 'town'] },
@@ -60,8 +59,12 @@ const RULES = Object.entries(LAYER_TAGS).flatMap(([type, layers]) =>
   )
 );
 
+export function isCoastline(tags: Tags): boolean {
+  return tags.natural === 'coastline';
+}
+
 export function isMapFeature(tags: Tags): boolean {
-  return RULES.some((rule) => rule.matches(tags));
+  return isCoastline(tags) || RULES.some((rule) => rule.matches(tags));
 }
 
 export function layerOf(tags: Tags, type: GeometryType): Layer | undefined {
