@@ -1,1 +1,1 @@
-export const filter = {};
+export const filter = { linkUnknown: 'Not in this city, so left out of the filter: {{unknown}}' };

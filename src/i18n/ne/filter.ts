@@ -1,3 +1,5 @@
 import type { filter as english } from '../en/filter';
 
-export const filter: typeof english = {};
+export const filter: typeof english = {
+  linkUnknown: 'यो सहरमा नभएकाले फिल्टरमा राखिएन: {{unknown}}',
+};
