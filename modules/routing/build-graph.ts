@@ -70,7 +70,10 @@ function buildLayer(
     ...rules,
     arcs: allowed.map((isAllowed, arc) => {
       if (!through[arc]) return joined[arc] ? JOINED : isAllowed * OPEN;
-      return roadsAt(topology, through, arcHead[arc]).length === 2 ? NO_CHOICE : THROUGH;
+      const head = arcHead[arc];
+      return junctions[head] === 0 && roadsAt(topology, through, head).length === 2
+        ? NO_CHOICE
+        : THROUGH;
     }),
     msPerM,
     fastestMsPerM: msPerM.reduce((least, pace) => Math.min(least, pace), SLOWEST_MS_PER_M),

@@ -9,6 +9,8 @@ export const UNITS_PER_DEGREE = 100_000;
 export const UNITS_PER_CELL = 16;
 /** Bearings are one byte, so that their differences wrap with `& 255`. */
 export const BEARINGS_PER_TURN = 256;
+/** A length in decimetres times a pace in milliseconds a metre is a time in whole ticks. */
+export const TICKS_PER_S = 10_000;
 
 /** An arc's grade: it may be travelled. Each higher grade includes those below, and 0 is closed. */
 export const OPEN = 1;
@@ -16,7 +18,7 @@ export const OPEN = 1;
 export const JOINED = 2;
 /** It is no dead end and not for local traffic only, so any trip may pass along it. */
 export const THROUGH = 3;
-/** Only one through road goes on from its end. */
+/** Only one through road goes on from its end, and no rule applies there. */
 export const NO_CHOICE = 4;
 
 /** Of a junction: a barrier stands on it. */

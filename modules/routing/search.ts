@@ -1,25 +1,12 @@
 import FlatQueue from 'flatqueue';
 
 import { bboxOf } from '../city/geometry';
-import { NO_CHOICE, THROUGH } from './graph-format';
+import { type Path, trackArrivals } from './arrivals';
+import { NO_CHOICE, THROUGH, TICKS_PER_S } from './graph-format';
+import { markSideStreets } from './side-streets';
 import { type RoadPoint, shareAlong } from './snap';
-import {
-  edgeSeconds,
-  METRES_PER_Y,
-  SECONDS_PER_DM_MS,
-  type StreetGraph,
-  type TravelLayer,
-} from './street-graph';
-import { mayTurn, NO_ARC, TURN_SECONDS, U_TURN_S } from './turns';
-
-export interface Path {
-  /** Into the search's targets. */
-  readonly target: number;
-  /** From the origin's edge to the target's. The first and the last are travelled in part. */
-  readonly arcs: readonly number[];
-  readonly distanceM: number;
-  readonly durationS: number;
-}
+import { edgeTicks, type StreetGraph, type TravelLayer } from './street-graph';
+import { mayTurn, NO_ARC, TURN_TICKS, U_TURN_TICKS } from './turns';
 
 /** The quickest paths to the `limit` targets that are reached soonest, soonest first. */
 export type Search = (
@@ -29,166 +16,114 @@ export type Search = (
   limit: number
 ) => Path[];
 
-/** Of an edge in one search: a side street that leads to the origin or a target. */
-const WANTED = 1;
+/** About 59 hours. Times are 32-bit whole ticks, which an interpreter handles fastest. */
+const NEVER = 0x7fffffff;
+/** An edge's mark, above the 1 of a side street that this search may use. */
 const HOLDS_TARGET = 2;
 
-/** Marks the side streets that join each point to the through roads. The search skips the rest. */
-function markSideStreets(
-  { arcHead, firstExit, exits }: StreetGraph,
-  { arcs, junctions }: TravelLayer,
-  points: readonly RoadPoint[],
-  marks: Uint8Array
-): void {
-  const waiting = points.map(({ edge }) => edge);
-  for (let i = 0; i < waiting.length; i++) {
-    const edge = waiting[i];
-    if (marks[edge] !== 0) continue;
-    marks[edge] = WANTED;
-    for (let arc = edge * 2; arc <= edge * 2 + 1; arc++) {
-      const junction = arcHead[arc];
-      const waitingBefore = waiting.length;
-      let isOnThroughRoad = false;
-      for (let slot = firstExit[junction]; slot < firstExit[junction + 1]; slot++) {
-        if (arcs[exits[slot]] >= THROUGH) isOnThroughRoad = true;
-        if (arcs[exits[slot]] | arcs[exits[slot] ^ 1]) waiting.push(exits[slot] >> 1);
-      }
-      // A barrier or a forbidden turn may keep a trip off the through road, so there the way goes on.
-      if (isOnThroughRoad && junctions[junction] === 0) waiting.length = waitingBefore;
-    }
-  }
-}
-
-function lengthM(
-  { edgeLengthDm }: StreetGraph,
-  arcs: readonly number[],
-  from: RoadPoint,
-  to: RoadPoint
-): number {
-  const wholeDm = arcs.reduce((sum, arc) => sum + edgeLengthDm[arc >> 1], 0);
-  const beforeDm = edgeLengthDm[from.edge] * shareAlong(from, arcs[0]);
-  const afterDm = edgeLengthDm[to.edge] * (1 - shareAlong(to, arcs[arcs.length - 1]));
-  return Math.max(0, wholeDm - beforeDm - afterDm) / 10;
+/** Returns the least time that can remain from a junction to the box around the targets. */
+function createEstimate(
+  { junctionX, junctionY, metresPerX, metresPerY }: StreetGraph,
+  { fastestMsPerM }: TravelLayer,
+  targets: readonly RoadPoint[]
+): (junction: number) => number {
+  const [west, south, east, north] = bboxOf(targets.map(({ x, y }) => [x, y]));
+  const ticksPerM = (fastestMsPerM / 1000) * TICKS_PER_S;
+  return (junction) => {
+    const x = junctionX[junction];
+    const y = junctionY[junction];
+    const eastM = x < west ? (west - x) * metresPerX : x > east ? (x - east) * metresPerX : 0;
+    const northM = y < south ? (south - y) * metresPerY : y > north ? (y - north) * metresPerY : 0;
+    return (Math.sqrt(eastM * eastM + northM * northM) * ticksPerM) | 0;
+  };
 }
 
 /**
- * A* over arcs, not junctions, so that turns can cost time and be forbidden. It heads for the box
- * around the targets. Its working arrays are made once and serve every search.
+ * A* over arcs, not junctions, so that turns can cost time and be forbidden. Its working arrays
+ * are made once and serve every search.
  */
 export function createSearch(graph: StreetGraph): Search {
-  const arcCount = graph.arcHead.length;
-  const working = {
-    arcS: new Float64Array(arcCount),
-    cameFrom: new Int32Array(arcCount),
-    settled: new Uint8Array(arcCount),
-    junctionS: new Float64Array(graph.junctionX.length),
-    marks: new Uint8Array(graph.edgeLengthDm.length),
-    /** Holds arcs, and `~index` for a target. */
-    queue: new FlatQueue<number>(),
-  };
+  const { arcHead, arcBearing, firstExit, exits, edgeLengthDm } = graph;
+  const arcTicks = new Int32Array(arcHead.length);
+  const cameFrom = new Int32Array(arcHead.length);
+  const settled = new Uint8Array(arcHead.length);
+  const junctionTicks = new Int32Array(graph.junctionX.length);
+  const marks = new Uint8Array(edgeLengthDm.length);
+  /** Holds arcs, and `~index` for a target. */
+  const queue = new FlatQueue<number>();
+  /** Arcs with only one way on are followed at once, which spares most of the queue's work. */
+  const following: number[] = [];
+  // A bundler turns each use of an import into a call, which the loop below would feel.
+  const [turnTicks, uTurnTicks, through, noChoice] = [TURN_TICKS, U_TURN_TICKS, THROUGH, NO_CHOICE];
 
   return (layer, origin, targets, limit) => {
-    const { arcHead, arcBearing, firstExit, exits, edgeLengthDm, junctionX, junctionY } = graph;
     const { arcs, junctions, msPerM } = layer;
-    const { arcS, cameFrom, settled, junctionS, marks, queue } = working;
-    arcS.fill(Infinity);
-    junctionS.fill(Infinity);
+    arcTicks.fill(NEVER);
+    junctionTicks.fill(NEVER);
     settled.fill(0);
-    marks.fill(0);
     queue.clear();
+    markSideStreets(graph, layer, [origin, ...targets], marks.fill(0));
+    for (const { edge } of targets) marks[edge] = HOLDS_TARGET;
 
-    markSideStreets(graph, layer, [origin, ...targets], marks);
-    const targetsByEdge = new Map<number, number[]>();
-    targets.forEach(({ edge }, target) => {
-      marks[edge] |= HOLDS_TARGET;
-      targetsByEdge.set(edge, [...(targetsByEdge.get(edge) ?? []), target]);
-    });
-    const arrivals = targets.map(() => ({ seconds: Infinity, arc: NO_ARC, before: NO_ARC }));
-    /** `startS` is the time at the arc's start, and `fromShare` where on it the trip joins it. */
-    const passTargets = (arc: number, before: number, startS: number, fromShare: number): void => {
-      for (const target of targetsByEdge.get(arc >> 1) ?? []) {
-        const share = shareAlong(targets[target], arc) - fromShare;
-        const seconds = startS + share * edgeSeconds(graph, layer, arc >> 1);
-        if (share < 0 || !(seconds < arrivals[target].seconds)) continue;
-        arrivals[target] = { seconds, arc, before };
-        working.queue.push(~target, seconds);
-      }
-    };
-
+    const arrivals = trackArrivals(graph, layer, origin, targets, (target, ticks) =>
+      queue.push(~target, ticks)
+    );
     for (const arc of [origin.edge * 2, origin.edge * 2 + 1]) {
       if (!arcs[arc]) continue;
-      arcS[arc] = (1 - shareAlong(origin, arc)) * edgeSeconds(graph, layer, origin.edge);
+      arcTicks[arc] = (1 - shareAlong(origin, arc)) * edgeTicks(graph, layer, origin.edge);
       cameFrom[arc] = NO_ARC;
-      queue.push(arc, arcS[arc]);
-      passTargets(arc, NO_ARC, 0, shareAlong(origin, arc));
+      queue.push(arc, arcTicks[arc]);
+      arrivals.pass(arc, NO_ARC, 0);
     }
 
-    const [west, south, east, north] = bboxOf(targets.map(({ x, y }) => [x, y]));
-    const secondsPerX = (graph.metresPerX * layer.fastestMsPerM) / 1000;
-    const secondsPerY = (METRES_PER_Y * layer.fastestMsPerM) / 1000;
-    // A bundler turns each use of an import into a call, which the loop below would feel.
-    const [turnSeconds, uTurnS, secondsPerDmMs] = [TURN_SECONDS, U_TURN_S, SECONDS_PER_DM_MS];
-    const [through, noChoice, holdsTarget] = [THROUGH, NO_CHOICE, HOLDS_TARGET];
-    /** Arcs with only one way on are followed at once, which spares most of the queue's work. */
-    const following: number[] = [];
-    let followingCount = 0;
+    const estimate = createEstimate(graph, layer, targets);
     const paths = new Map<number, Path>();
     let missing = Math.min(limit, targets.length);
-
+    let followingCount = 0;
     while (missing > 0) {
-      const isEarly = followingCount > 0;
-      const arc = isEarly ? following[--followingCount] : queue.pop();
+      const isOutOfTurn = followingCount > 0;
+      const arc = isOutOfTurn ? following[--followingCount] : queue.pop();
       if (arc === undefined) break;
       if (arc < 0) {
-        const target = ~arc;
-        if (paths.has(target)) continue;
-        const arrival = arrivals[target];
-        const taken = [arrival.arc];
-        for (let back = arrival.before; back >= 0; back = cameFrom[back]) taken.push(back);
-        const distanceM = lengthM(graph, taken.reverse(), origin, targets[target]);
-        paths.set(target, { target, arcs: taken, distanceM, durationS: arrival.seconds });
+        if (paths.has(~arc)) continue;
+        paths.set(~arc, arrivals.pathTo(~arc, cameFrom));
         missing--;
         continue;
       }
-      if (settled[arc] !== 0) continue;
-      if (!isEarly) settled[arc] = 1;
+      if (!isOutOfTurn) {
+        if (settled[arc] !== 0) continue;
+        settled[arc] = 1;
+      }
 
       const junction = arcHead[arc];
       const hasRules = junctions[junction] !== 0;
-      const reachedS = arcS[arc];
-      const backBearing = arcBearing[arc ^ 1];
+      const reachedTicks = arcTicks[arc];
+      const back = arc ^ 1;
       for (let slot = firstExit[junction], end = firstExit[junction + 1]; slot < end; slot++) {
         const next = exits[slot];
+        const head = arcHead[next];
+        // Turning back gains nothing, unless a turn was forbidden back there.
+        if (next === back && junctions[head] === 0) continue;
         const edge = next >> 1;
         const grade = arcs[next];
         const mark = marks[edge];
         if (grade < through && (mark === 0 || grade === 0)) continue;
-        const head = arcHead[next];
-        // Turning back gains nothing, unless a turn was forbidden back there.
-        if (next === (arc ^ 1) && junctions[head] === 0) continue;
         if (hasRules && !mayTurn(layer, junction, arc, next, cameFrom)) continue;
-        const startS = reachedS + turnSeconds[(arcBearing[next] - backBearing) & 255];
-        if (mark >= holdsTarget) passTargets(next, arc, startS, 0);
 
-        const endS = startS + edgeLengthDm[edge] * msPerM[edge] * secondsPerDmMs;
-        const soonestS = junctionS[head];
+        const startTicks = reachedTicks + turnTicks[(arcBearing[next] - arcBearing[back]) & 255];
+        if (mark === HOLDS_TARGET) arrivals.pass(next, arc, startTicks);
+        const endTicks = startTicks + edgeLengthDm[edge] * msPerM[edge];
+        const lateTicks = endTicks - junctionTicks[head];
         // Whoever got there a whole U-turn sooner is ahead on every way out.
-        if (endS > soonestS + uTurnS && junctions[head] === 0) continue;
-        const knownS = arcS[next];
-        if (!(endS < knownS) || settled[next] !== 0) continue;
-        if (endS < soonestS) junctionS[head] = endS;
-        arcS[next] = endS;
-        cameFrom[next] = arc;
-        if (grade === noChoice && knownS === Infinity) {
-          following[followingCount++] = next;
-          continue;
+        if (lateTicks > uTurnTicks && junctions[head] === 0) continue;
+        const knownTicks = arcTicks[next];
+        if (endTicks < knownTicks && settled[next] === 0) {
+          if (lateTicks < 0) junctionTicks[head] = endTicks;
+          arcTicks[next] = endTicks;
+          cameFrom[next] = arc;
+          if (grade === noChoice && knownTicks === NEVER) following[followingCount++] = next;
+          else queue.push(next, endTicks + estimate(head));
         }
-
-        const x = junctionX[head];
-        const y = junctionY[head];
-        const eastS = (x < west ? west - x : x > east ? x - east : 0) * secondsPerX;
-        const northS = (y < south ? south - y : y > north ? y - north : 0) * secondsPerY;
-        queue.push(next, endS + Math.sqrt(eastS * eastS + northS * northS));
       }
     }
     return Array.from(paths.values());

@@ -1,6 +1,6 @@
 import type { LonLat } from '../city/model';
 import { JOINED, STOPPING, UNITS_PER_CELL, UNITS_PER_DEGREE } from './graph-format';
-import { METRES_PER_Y, type StreetGraph, type TravelLayer } from './street-graph';
+import type { StreetGraph, TravelLayer } from './street-graph';
 
 /** Where a point meets the road. */
 export interface RoadPoint {
@@ -32,7 +32,7 @@ function roadPointAt(
   move: number,
   part: number
 ): Omit<RoadPoint, 'gapM'> {
-  const { moves, firstMove, metresPerX } = graph;
+  const { moves, firstMove, metresPerX, metresPerY } = graph;
   const tail = graph.arcHead[edge * 2 + 1];
   let x = graph.junctionX[tail];
   let y = graph.junctionY[tail];
@@ -40,7 +40,7 @@ function roadPointAt(
   let totalM = 0;
   for (let i = firstMove[edge], end = firstMove[edge + 1]; i < end; i += 2) {
     const eastM = moves[i] * metresPerX;
-    const northM = moves[i + 1] * METRES_PER_Y;
+    const northM = moves[i + 1] * metresPerY;
     const lengthM = Math.sqrt(eastM * eastM + northM * northM);
     totalM += lengthM;
     if (i > move) continue;
@@ -58,7 +58,8 @@ export function snapToRoad(
   { arcs }: TravelLayer,
   point: LonLat
 ): RoadPoint | null {
-  const { index, moves, firstMove, edgeFlags, arcHead, junctionX, junctionY, metresPerX } = graph;
+  const { index, moves, firstMove, edgeFlags, arcHead, junctionX, junctionY } = graph;
+  const { metresPerX, metresPerY } = graph;
   const x = point[0] * UNITS_PER_DEGREE - graph.extent[0];
   const y = point[1] * UNITS_PER_DEGREE - graph.extent[1];
   if (!index || !Number.isFinite(x + y)) return null;
@@ -66,9 +67,9 @@ export function snapToRoad(
   for (const radiusM of LOOK_RADII_M) {
     const edges = index.search(
       (x - radiusM / metresPerX) / UNITS_PER_CELL,
-      (y - radiusM / METRES_PER_Y) / UNITS_PER_CELL,
+      (y - radiusM / metresPerY) / UNITS_PER_CELL,
       (x + radiusM / metresPerX) / UNITS_PER_CELL,
-      (y + radiusM / METRES_PER_Y) / UNITS_PER_CELL
+      (y + radiusM / metresPerY) / UNITS_PER_CELL
     );
     let leastM2 = radiusM * radiusM;
     let nearest: [edge: number, move: number, part: number] | null = null;
@@ -77,10 +78,10 @@ export function snapToRoad(
       if (!(edgeFlags[edge] & STOPPING)) continue;
       // Metres from the point to the start of each move in turn.
       let startX = (junctionX[arcHead[edge * 2 + 1]] - x) * metresPerX;
-      let startY = (junctionY[arcHead[edge * 2 + 1]] - y) * METRES_PER_Y;
+      let startY = (junctionY[arcHead[edge * 2 + 1]] - y) * metresPerY;
       for (let move = firstMove[edge], end = firstMove[edge + 1]; move < end; move += 2) {
         const eastM = moves[move] * metresPerX;
-        const northM = moves[move + 1] * METRES_PER_Y;
+        const northM = moves[move + 1] * metresPerY;
         const foot = -(startX * eastM + startY * northM) / (eastM * eastM + northM * northM);
         const part = foot < 0 ? 0 : foot > 1 ? 1 : foot;
         const gapX = startX + eastM * part;

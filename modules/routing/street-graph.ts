@@ -5,7 +5,7 @@ import type { Travel } from '../city/route';
 import { decodeGraph, type GraphSections, UNITS_PER_DEGREE, unreadableGraph } from './graph-format';
 import { type Bans, readBans, type TurnRules } from './turns';
 
-export const METRES_PER_Y = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+const METRES_PER_Y = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 
 /** The streets as one way of travelling meets them. */
 export interface TravelLayer extends TurnRules {
@@ -19,6 +19,7 @@ export interface StreetGraph extends GraphSections {
   readonly index: Flatbush | null;
   /** Taken where it is least, so that a straight line is never longer than a road. */
   readonly metresPerX: number;
+  readonly metresPerY: number;
 }
 
 const NO_BANS: Bans = new Map();
@@ -55,14 +56,12 @@ export function openGraph(bytes: Uint8Array): StreetGraph {
     },
     index: edgeIndex.length > 0 ? openIndex(edgeIndex) : null,
     metresPerX: METRES_PER_Y * Math.cos(farthestLat * RADIANS_PER_DEGREE),
+    metresPerY: METRES_PER_Y,
   };
 }
 
-/** Turns a length in decimetres times a pace in milliseconds a metre into seconds. */
-export const SECONDS_PER_DM_MS = 1e-4;
-
-export function edgeSeconds(graph: StreetGraph, layer: TravelLayer, edge: number): number {
-  return graph.edgeLengthDm[edge] * layer.msPerM[edge] * SECONDS_PER_DM_MS;
+export function edgeTicks(graph: StreetGraph, layer: TravelLayer, edge: number): number {
+  return graph.edgeLengthDm[edge] * layer.msPerM[edge];
 }
 
 export function exitsOf(

@@ -1,8 +1,8 @@
 import type { LonLat } from '../city/model';
-import { UNITS_PER_DEGREE } from './graph-format';
+import { TICKS_PER_S, UNITS_PER_DEGREE } from './graph-format';
 import { type RoadPoint, shareAlong } from './snap';
-import { edgeSeconds, type StreetGraph, type TravelLayer } from './street-graph';
-import { TURN_SECONDS } from './turns';
+import { edgeTicks, type StreetGraph, type TravelLayer } from './street-graph';
+import { TURN_TICKS } from './turns';
 
 /** The part of a route that lies on one arc. */
 export interface Leg {
@@ -67,12 +67,12 @@ export function tracePath(
     (arc & 1 ? points.slice(end, start).reverse() : points.slice(start, end)).forEach(extend);
 
     const share = (isLast ? shareAlong(to, arc) : 1) - (isFirst ? shareAlong(from, arc) : 0);
-    const turnS = isFirst ? 0 : TURN_SECONDS[(arcBearing[arc] - arcBearing[arcs[i - 1] ^ 1]) & 255];
+    const turn = isFirst ? 0 : TURN_TICKS[(arcBearing[arc] - arcBearing[arcs[i - 1] ^ 1]) & 255];
     return {
       arc,
       pointIndex,
       distanceM: (share * edgeLengthDm[arc >> 1]) / 10,
-      durationS: share * edgeSeconds(graph, layer, arc >> 1) + turnS,
+      durationS: (share * edgeTicks(graph, layer, arc >> 1) + turn) / TICKS_PER_S,
     };
   });
 

@@ -1,4 +1,4 @@
-import { BEARINGS_PER_TURN, BLOCKED } from './graph-format';
+import { BEARINGS_PER_TURN, BLOCKED, TICKS_PER_S } from './graph-format';
 
 /** For each arc, the runs of arcs after which it is forbidden, the latest arc first. */
 export type Bans = ReadonlyMap<number, readonly (readonly number[])[]>;
@@ -10,15 +10,15 @@ export interface TurnRules {
 
 export const NO_ARC = -1;
 /** Turning right round is the dearest turn. */
-export const U_TURN_S = 30;
+export const U_TURN_TICKS = 30 * TICKS_PER_S;
 /** Makes a right angle cost 5 s, and a gentle bend next to nothing. */
 const TURN_STEEPNESS = 2.5;
 const HALF_TURN = BEARINGS_PER_TURN / 2;
 
-/** Seconds lost in a turn, by the bearing of the way on less the bearing of the way back. */
-export const TURN_SECONDS = Float64Array.from(
+/** Time lost in a turn, by the bearing of the way on less the bearing of the way back. */
+export const TURN_TICKS = Int32Array.from(
   { length: BEARINGS_PER_TURN },
-  (_, between) => U_TURN_S * (Math.abs(between - HALF_TURN) / HALF_TURN) ** TURN_STEEPNESS
+  (_, between) => U_TURN_TICKS * (Math.abs(between - HALF_TURN) / HALF_TURN) ** TURN_STEEPNESS
 );
 
 export function writeBans(runs: readonly (readonly number[])[]): Uint32Array {
