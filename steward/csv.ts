@@ -9,6 +9,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Text that a spreadsheet would run as a formula or, like `24/7`, turn into a date. */
 const NEEDS_APOSTROPHE = /^(?:\s*[=+\-@＝＋－＠]|[\t\r\n']|\d{1,2}[/-]\d{1,2}$)/;
+const MAX_TITLE_ROWS = 20;
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 /** Text that a spreadsheet would not keep as text gets a leading apostrophe. */
@@ -19,43 +20,66 @@ export function writeCsv(rows: readonly (readonly CsvCell[])[]): string {
 
 /** Excel saves "Unicode text" as UTF-16, and plain "CSV" in the Windows code page. */
 function decode(bytes: Buffer): string {
-  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
-    throw new Error('it is a spreadsheet workbook. Save it as "CSV UTF-8".');
-  }
   const mark = bytes.toString('hex', 0, 2);
   if (mark === 'fffe') return new TextDecoder('utf-16le').decode(bytes);
   if (mark === 'feff') return new TextDecoder('utf-16be').decode(bytes);
   return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
 }
 
+function readText(cell: string): string {
+  return cell.trim().replace(/^'/, '');
+}
+
 export interface CsvTable {
+  readonly titleRows: readonly (readonly string[])[];
   readonly header: readonly string[];
-  /** Numbered as a spreadsheet numbers them. Empty rows are left out. */
+  /** Numbered as a spreadsheet numbers them. Empty rows and repeats of the header are left out. */
   readonly rows: readonly { readonly number: number; readonly cells: readonly string[] }[];
 }
 
 /**
- * Reads a table as Excel and LibreOffice save it. The header row decides the delimiter, and any
- * title rows above it are skipped. Null when no row is the header.
+ * Reads a table as Excel and LibreOffice save it. The first row that names every required column
+ * is the header, and decides the delimiter. Null for an empty file.
  */
 export function readCsv(
   bytes: Buffer,
-  isHeader: (cells: readonly string[]) => boolean
+  path: string,
+  required: readonly string[],
+  columnOf: (name: string) => string | undefined
 ): CsvTable | null {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  for (const delimiter of DELIMITERS) {
-    const { data, errors } = Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      transform: (cell) => cell.trim().replace(/^'/, ''),
-    });
-    const start = data.findIndex(isHeader);
-    if (start < 0) continue;
-    if (errors.length > 0) {
-      throw new Error(`row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
-    }
-    const rows = data.map((cells, index) => ({ number: index + 1, cells })).slice(start + 1);
-    return { header: data[start], rows: rows.filter(({ cells }) => cells.some(Boolean)) };
+  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
+    throw new Error(`${path} is a spreadsheet workbook. Save it as "CSV UTF-8".`);
   }
-  return null;
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  if (!text.trim()) return null;
+  const isHeader = (cells: readonly string[]): boolean => {
+    const columns = cells.map(columnOf);
+    return required.every((column) => columns.includes(column));
+  };
+
+  for (const delimiter of DELIMITERS) {
+    const options = { delimiter, newline: '\n', transform: readText } as const;
+    const top = Papa.parse<string[]>(text, { ...options, preview: MAX_TITLE_ROWS + 1 }).data;
+    const start = top.findIndex(isHeader);
+    if (start < 0) continue;
+
+    const rows: CsvTable['rows'][number][] = [];
+    let number = 0;
+    Papa.parse<string[]>(text, {
+      ...options,
+      fastMode: false,
+      step: ({ data: cells, errors }) => {
+        number++;
+        if (errors.length > 0)
+          throw new Error(`${path}: row ${number} has a stray quotation mark.`);
+        if (number > start && cells.some(Boolean) && !isHeader(cells)) rows.push({ number, cells });
+      },
+    });
+    return {
+      titleRows: top.slice(0, start).filter((cells) => !cells[0].startsWith('sep=')),
+      header: top[start].map((name) => columnOf(name) ?? name),
+      rows,
+    };
+  }
+  throw new Error(`${path} has no header row with the columns ${required.join(', ')}.`);
 }
