@@ -20,17 +20,27 @@ export function temporaryFolder(): string {
   return folder;
 }
 
-function connect(path: string): Database {
+/** Is called before each statement. */
+type OnSql = (sql: string, sqlite: Sqlite) => void;
+
+function connect(path: string, onSql?: OnSql): Database {
   const sqlite = new Sqlite(path);
+  const exec = async (sql: string) => {
+    onSql?.(sql, sqlite);
+    sqlite.exec(sql);
+  };
   return {
     path,
-    exec: async (sql) => sqlite.exec(sql),
-    query: async (sql, values) => sqlite.all(sql, values),
+    exec,
+    async query(sql, values) {
+      onSql?.(sql, sqlite);
+      return sqlite.all(sql, values);
+    },
     async transaction(work) {
-      sqlite.exec('BEGIN');
+      await exec('BEGIN');
       try {
         await work();
-        sqlite.exec('COMMIT');
+        await exec('COMMIT');
       } finally {
         if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
       }
@@ -40,10 +50,10 @@ function connect(path: string): Database {
 }
 
 /** Real SQLite files in a folder. The same folder a second time is the app started again. */
-export function createDatabases(folder = temporaryFolder()): DatabaseService {
+export function createDatabases(folder = temporaryFolder(), onSql?: OnSql): DatabaseService {
   return {
     claim: async () => {},
-    open: async (name) => connect(join(folder, name)),
+    open: async (name) => connect(join(folder, name), onSql),
     write: async (name, bytes) => writeFileSync(join(folder, name), bytes, { flag: 'wx' }),
     remove: async (name) => rmSync(join(folder, name), { force: true }),
     restart: null,
