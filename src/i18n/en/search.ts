@@ -1,1 +1,31 @@
-export const search = {};
+export const search = {
+  label: 'Search places',
+  close: 'Close search',
+  results: 'Search results',
+  matches_one: '{{count}} match',
+  matches_other: '{{count}} matches',
+  nearMatches_one: '{{count}} near match',
+  nearMatches_other: '{{count}} near matches',
+  near: 'Nothing matches “{{typed}}”. The closest spelling is “{{query}}”.',
+  showOnMap: 'Show on map',
+  inEmergency: 'In an emergency, call',
+  hidden: {
+    count_one: 'Your filter hides {{count}} match',
+    count_other: 'Your filter hides {{count}} matches',
+    showing_one: 'Showing {{count}} match outside your filter',
+    showing_other: 'Showing {{count}} matches outside your filter',
+    show_one: 'Show it',
+    show_other: 'Show them',
+    hide_one: 'Hide it',
+    hide_other: 'Hide them',
+    clear: 'Clear filter',
+  },
+  nothing: {
+    title: 'No place matches “{{typed}}”',
+    body: 'Check the spelling, or type just the start of one word.',
+  },
+  ideas: {
+    title: 'Look for',
+    note: 'Type a name or a kind of place, in English or Nepali. Search works with no signal.',
+  },
+};

@@ -1,0 +1,31 @@
+import { haversineM, pointOf } from '@modules/city/geometry';
+import type { Place } from '@modules/city/model';
+import type { ReactElement } from 'react';
+
+import { useCity } from '@/hooks/use-city';
+import { useOrigin } from '@/hooks/use-position';
+import { useWording } from '@/hooks/use-wording';
+
+import { PlaceRow } from './place-row';
+
+interface ListedPlaceProps {
+  readonly place: Place;
+  readonly labelUnknown?: boolean;
+  readonly onPick: (place: Place) => void;
+}
+
+/** A row in a list of mixed places: what it is, its ward, and how far in a straight line. */
+export function ListedPlace({ place, labelUnknown, onPick }: ListedPlaceProps): ReactElement {
+  const wording = useWording();
+  const { wardById } = useCity();
+  const from = useOrigin()?.point;
+  return (
+    <PlaceRow
+      facts={[wording.kind(place.subtype), wording.ward(wardById.get(place.wardId ?? ''))]}
+      figure={from && wording.shortDistance(haversineM(from, pointOf(place)))}
+      labelUnknown={labelUnknown}
+      onPress={() => onPick(place)}
+      place={place}
+    />
+  );
+}

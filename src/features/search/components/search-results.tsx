@@ -1,0 +1,113 @@
+import type { Place } from '@modules/city/model';
+import { searchIndexOf } from '@modules/city/search/search-index';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Platform, StyleSheet } from 'react-native';
+
+import { Divider } from '@/components/divider';
+import { ListedPlace } from '@/components/listed-place';
+import { SPACE } from '@/constants/theme';
+import { useFilter, usePlaceIndex } from '@/features/filter/hooks/use-filter';
+import { useFilterActions } from '@/features/filter/hooks/use-filter-actions';
+import { useLayout } from '@/hooks/use-layout';
+
+import { useFinder } from '../hooks/use-finder';
+import { useSearchActions, useSearchText } from '../hooks/use-search';
+import { ResultsHeader } from './results-header';
+import { SearchIdeas } from './search-ideas';
+
+interface SearchResultsProps {
+  /** Called once the search has closed. The place may be one that the filter hides. */
+  readonly onPick: (place: Place) => void;
+}
+
+interface ResultListProps extends SearchResultsProps {
+  readonly text: string;
+}
+
+const PAUSE_MS = 500;
+
+/** Beside a side panel the map is in sight, so its markers follow whenever the typing pauses. */
+function useMarkersFollowing(query: string): void {
+  const { wide } = useLayout();
+  const behind = useFilter().query !== query;
+  const catchUp = useEffectEvent(useFilterActions().setQuery);
+  useEffect(() => {
+    if (!wide || !behind) return;
+    const timer = setTimeout(() => catchUp(query), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wide, behind, query]);
+}
+
+function ResultList({ text, onPick }: ResultListProps): ReactElement {
+  const { t } = useTranslation('search');
+  const index = usePlaceIndex();
+  const { finish } = useSearchActions();
+  const list = useRef<FlatList<number>>(null);
+  const [revealedFor, setRevealedFor] = useState<string | null>(null);
+  const findings = useFinder()(text);
+  const { query, shown, hidden } = findings;
+  const revealed = revealedFor === query && hidden.length > 0;
+
+  useMarkersFollowing(query);
+  // Indexes the names while the keyboard comes up, so that the first key need not wait.
+  useEffect(() => {
+    const timer = setTimeout(() => searchIndexOf(index));
+    return () => clearTimeout(timer);
+  }, [index]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  const pick = (place: Place): void => {
+    finish(query);
+    onPick(place);
+  };
+
+  return (
+    <FlatList
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        query === '' ? (
+          <SearchIdeas />
+        ) : (
+          <ResultsHeader
+            findings={findings}
+            onReveal={(reveal) => setRevealedFor(reveal ? query : null)}
+            revealed={revealed}
+            typed={text.trim()}
+          />
+        )
+      }
+      aria-label={t('results')}
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+      data={revealed ? hidden : shown}
+      initialNumToRender={8}
+      // By position, so that a keystroke rewrites the rows instead of building new ones.
+      keyExtractor={(_, row) => String(row)}
+      // A browser takes any scroll for a drag, even the one back to the top after a keystroke.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      keyboardShouldPersistTaps="handled"
+      maxToRenderPerBatch={4}
+      ref={list}
+      renderItem={({ item }) => <ListedPlace onPick={pick} place={index.places[item]} />}
+      role="group"
+      windowSize={3}
+    />
+  );
+}
+
+/** What the search box finds. A key shows in the box at once, and the list follows. */
+export function SearchResults({ onPick }: SearchResultsProps): ReactElement {
+  return <ResultList onPick={onPick} text={useDeferredValue(useSearchText())} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACE.md, paddingHorizontal: SPACE.md },
+});
