@@ -1,0 +1,1 @@
+export { FilterScreen as default } from '@/features/filter/screens/filter-screen';

@@ -1,0 +1,62 @@
+import type { Choice } from '@modules/city/filter/choices';
+import { kindOf } from '@modules/city/kind-of';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CheckMark } from '@/components/check-mark';
+import { KindDisc } from '@/components/kind-disc';
+import { Row } from '@/components/row';
+
+import { OptionCount } from './option-count';
+
+interface OptionRowProps {
+  readonly group: 'subtypes' | 'wardIds';
+  readonly id: string;
+  readonly name: string;
+  readonly detail?: string;
+  readonly count: number;
+  readonly checked: boolean;
+  /** Indents a kind under its category and shows its icon, where there is room. */
+  readonly nested?: boolean;
+  readonly onToggle: (choice: Choice) => void;
+}
+
+/** A kind or a ward. Its props are plain values, so a tap redraws only the rows that it changes. */
+export const OptionRow = memo(function OptionRow({
+  group,
+  id,
+  name,
+  detail,
+  count,
+  checked,
+  nested,
+  onToggle,
+}: OptionRowProps): ReactElement {
+  const { t } = useTranslation('filter');
+  return (
+    <Row
+      aria-checked={checked}
+      aria-label={t('option', { name: detail ? `${name}, ${detail}` : name, count })}
+      leading={
+        <>
+          <CheckMark checked={checked} />
+          {nested && <KindDisc kind={kindOf(id)} size={26} />}
+        </>
+      }
+      onPress={() => onToggle({ group, id })}
+      role="checkbox"
+      style={nested && styles.nested}
+      subtitle={detail}
+      title={name}
+      titleColor={count > 0 || checked ? 'text' : 'muted'}
+      titleVariant={group === 'wardIds' ? 'strong' : 'body'}
+      trailing={<OptionCount count={count} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  // The count lines up with its category's, which has an arrow after it.
+  nested: { paddingLeft: 20, paddingRight: 32 },
+});
