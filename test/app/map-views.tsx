@@ -23,4 +23,9 @@ jest.mock('react-native-maps', () => ({
   UrlTile: mockView('tiles'),
 }));
 
+// A DOM component asks for Metro's address, and under Jest there is no Metro.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://metro.test/', bundleLoadedFromServer: false }),
+}));
 jest.mock('@expo/dom-webview', () => ({ WebView: mockView('web-view') }));

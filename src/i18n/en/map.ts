@@ -24,6 +24,7 @@ export const map = {
   },
   matches: {
     name: 'Matching places',
+    none: 'The filter leaves nothing to show',
     nearestFirst: 'Nearest first, in a straight line',
     urgentFirst: 'Hospitals, police and fire first',
     mayBeOpen: 'May be open: hours unknown',

@@ -26,6 +26,7 @@ export const map: typeof english = {
   },
   matches: {
     name: 'मिल्ने स्थानहरू',
+    none: 'यो फिल्टरमा देखाउने कुनै स्थान छैन',
     nearestFirst: 'सीधा दूरीमा नजिकका पहिले',
     urgentFirst: 'अस्पताल, प्रहरी र दमकल पहिले',
     mayBeOpen: 'खुला हुन सक्छ: समय थाहा छैन',

@@ -1,5 +1,6 @@
 import closeIcon from '@iconify-icons/material-symbols/close';
 import type { LonLat } from '@modules/city/model';
+import { searchList } from '@modules/city/search/word-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -59,7 +60,7 @@ export function AreaList({ onChoose, onClose }: AreaListProps): ReactElement {
         }
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={styles.padded}
-        data={rows.filter((row) => row.words.toLowerCase().includes(query.toLowerCase()))}
+        data={searchList(rows, (row) => row.words, query)}
         keyExtractor={(row) => `${row.title} ${row.point}`}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (

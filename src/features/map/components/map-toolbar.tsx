@@ -3,33 +3,66 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/theme';
+import { ActiveFilterChips } from '@/features/filter/components/active-filter-chips';
+import { useFilter } from '@/features/filter/hooks/use-filter';
+import { useFilterActions } from '@/features/filter/hooks/use-filter-actions';
 import { SosButton } from '@/features/nearby/components/sos-button';
+import { SearchBox } from '@/features/search/components/search-box';
+import { useIsSearching } from '@/features/search/hooks/use-search';
+import { useLayout } from '@/hooks/use-layout';
+
+import { CategoryChips } from './category-chips';
 
 interface MapToolbarProps {
-  /** How far down the screen it reaches. */
+  /** How far down the screen it reaches above the panel. */
   readonly onReach: (top: number) => void;
 }
 
+/** Search, SOS and the filter's chips, which on a wide screen stand beside the panel's column. */
 export function MapToolbar({ onReach }: MapToolbarProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  const { wide } = useLayout();
+  const searching = useIsSearching();
+  const filter = useFilter();
+  const { change } = useFilterActions();
+  const margin = top + 12;
+  const chips = (
+    <>
+      <CategoryChips />
+      <ActiveFilterChips filter={filter} gutter={SPACE.md} onChange={change} />
+    </>
+  );
+
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onReach(layout.height)}
-      style={[styles.toolbar, { left, paddingTop: top + 12, right }]}
-    >
-      <View style={styles.search}>
-        <SosButton />
+    <View style={[styles.toolbar, { left, right, top: margin }]}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && onReach(margin + layout.height)
+        }
+        style={[styles.column, wide ? styles.side : styles.rest]}
+      >
+        <View style={styles.search}>
+          <SearchBox />
+          <SosButton />
+        </View>
+        {!wide && !searching && chips}
       </View>
+      {wide && <View style={[styles.column, styles.rest]}>{chips}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SPACE.md, pointerEvents: 'box-none', position: 'absolute', top: 0 },
-  search: {
+  toolbar: {
+    alignItems: 'flex-start',
     flexDirection: 'row',
-    gap: SPACE.sm,
-    justifyContent: 'flex-end',
-    maxWidth: SIZE.sidePanel,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    pointerEvents: 'box-none',
+    position: 'absolute',
   },
+  column: { paddingBottom: SPACE.xs, pointerEvents: 'box-none' },
+  side: { width: SIZE.sidePanel },
+  rest: { flex: 1 },
+  search: { flexDirection: 'row', gap: SPACE.sm, marginBottom: SPACE.xs },
 });

@@ -1,17 +1,16 @@
-import { haversineM, pointOf } from '@modules/city/geometry';
-import type { LonLat, Place } from '@modules/city/model';
-import type { ReactElement } from 'react';
+import type { Place } from '@modules/city/model';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/divider';
-import { PlaceRow } from '@/components/place-row';
+import { ListedPlace } from '@/components/listed-place';
 import { Text } from '@/components/text';
 import { SPACE } from '@/constants/theme';
+import { useFilter } from '@/features/filter/hooks/use-filter';
 import { useCity } from '@/hooks/use-city';
 import { useOpenStatus } from '@/hooks/use-open-status';
 import { useOrigin } from '@/hooks/use-position';
-import { useWording } from '@/hooks/use-wording';
 
 import { orderMatches } from '../core/match-order';
 import { pointsOf } from '../core/place-points';
@@ -19,46 +18,23 @@ import { pointsOf } from '../core/place-points';
 interface MatchListProps {
   /** Indexes into the city's places. */
   readonly matches: ArrayLike<number>;
-  /** Puts the places known to be open first, and the others under a heading of their own. */
-  readonly openFirst: boolean;
   readonly onPick: (place: Place) => void;
 }
 
-interface MatchRowProps extends Omit<MatchListProps, 'matches'> {
-  readonly place: Place;
-  readonly from: LonLat | undefined;
-  readonly heading: string | null;
-}
-
-function MatchRow({ place, from, heading, openFirst, onPick }: MatchRowProps): ReactElement {
-  const wording = useWording();
-  const { wardById } = useCity();
-  return (
-    <>
-      {heading ? (
-        <Text style={styles.heading} variant="caption">
-          {heading}
-        </Text>
-      ) : null}
-      <PlaceRow
-        facts={[wording.kind(place.subtype), wording.ward(wardById.get(place.wardId ?? ''))]}
-        figure={from && wording.shortDistance(haversineM(from, pointOf(place)))}
-        labelUnknown={openFirst}
-        onPress={() => onPick(place)}
-        place={place}
-      />
-    </>
-  );
-}
-
 /** Every place that the filter matches. Only the rows near the window are ever made. */
-export function MatchList({ matches, openFirst, onPick }: MatchListProps): ReactElement {
+export function MatchList({ matches, onPick }: MatchListProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { places } = useCity();
   const from = useOrigin()?.point;
   const statusOf = useOpenStatus();
-  const isUnsure = (place: number): boolean => openFirst && statusOf(places[place]) !== 'open';
+  const filter = useFilter();
+  const { openNow } = filter;
+  // "Open now" keeps places with unknown hours, after the others and under their own heading.
+  const isUnsure = (place: number): boolean => openNow && statusOf(places[place]) !== 'open';
   const order = orderMatches(pointsOf(places), matches, from, isUnsure);
+
+  const list = useRef<FlatList<number>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const headingAt = (row: number): string | null => {
     if (isUnsure(order[row]))
@@ -75,14 +51,16 @@ export function MatchList({ matches, openFirst, onPick }: MatchListProps): React
       initialNumToRender={4}
       keyExtractor={(place) => places[place].id}
       maxToRenderPerBatch={6}
+      ref={list}
       renderItem={({ item, index }) => (
-        <MatchRow
-          from={from}
-          heading={headingAt(index)}
-          onPick={onPick}
-          openFirst={openFirst}
-          place={places[item]}
-        />
+        <>
+          {headingAt(index) !== null && (
+            <Text style={styles.heading} variant="caption">
+              {headingAt(index)}
+            </Text>
+          )}
+          <ListedPlace labelUnknown={openNow} onPick={onPick} place={places[item]} />
+        </>
       )}
       role="group"
       windowSize={7}

@@ -1,5 +1,6 @@
 import { kindOf } from '@modules/city/kind-of';
 import type { Place } from '@modules/city/model';
+import { oncePer } from '@modules/city/once-per';
 import { toWorld } from '@modules/city/tile-grid';
 
 import type { Points } from './grouping';
@@ -9,9 +10,7 @@ export interface PlacePoints extends Points {
   readonly ranks: Uint8Array;
 }
 
-const projected = new WeakMap<readonly Place[], PlacePoints>();
-
-function project(places: readonly Place[]): PlacePoints {
+export const pointsOf = oncePer((places: readonly Place[]): PlacePoints => {
   const xs = new Float64Array(places.length);
   const ys = new Float64Array(places.length);
   const ranks = new Uint8Array(places.length);
@@ -22,11 +21,4 @@ function project(places: readonly Place[]): PlacePoints {
     ranks[index] = kindOf(place.subtype).rank;
   });
   return { xs, ys, ranks };
-}
-
-/** Worked out once for each list of places. */
-export function pointsOf(places: readonly Place[]): PlacePoints {
-  const points = projected.get(places) ?? project(places);
-  projected.set(places, points);
-  return points;
-}
+});

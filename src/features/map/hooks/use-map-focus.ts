@@ -18,11 +18,11 @@ function focusOnNearest(origin: Origin | null, nearest: readonly Place[]): MapFo
 /**
  * What the map shows, and a way to change it. By itself it turns to the user and the nearest help
  * when a position first comes, when a starting point is set, and when another shortcut is chosen.
- * `nearest` is null while it is worked out, and empty when the panel lists something else.
+ * `nearest` is undefined while it is worked out, and empty when the panel lists something else.
  */
 export function useMapFocus(
   shortcut: string,
-  nearest: readonly Place[] | null
+  nearest: readonly Place[] | undefined
 ): [MapFocus, (focus: MapFocus) => void] {
   const origin = useOrigin();
   const request = `${shortcut} ${origin?.source === 'chosen' ? origin.point : ''}`;

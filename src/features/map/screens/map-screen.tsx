@@ -1,46 +1,63 @@
 import { pointOf } from '@modules/city/geometry';
 import type { Place } from '@modules/city/model';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel, type PanelCover } from '@/components/panel';
+import { useFilterLink } from '@/features/filter/hooks/use-filter-link';
 import { NearestHelp } from '@/features/nearby/components/nearest-help';
 import { useNearest } from '@/features/nearby/hooks/use-nearest';
 import { usePanelChoice } from '@/features/nearby/hooks/use-panel-choice';
+import { useIsSearching } from '@/features/search/hooks/use-search';
 import { useCity } from '@/hooks/use-city';
 
 import { MapCorners } from '../components/map-corners';
+import { MapSearch } from '../components/map-search';
 import { MapToolbar } from '../components/map-toolbar';
 import { MatchList } from '../components/match-list';
+import { NoMatches } from '../components/no-matches';
 import { PlacePreview } from '../components/place-preview';
 import { PlacesMap } from '../components/places-map';
-import { onSameSpot } from '../core/same-spot';
+import { useFilterResult } from '../hooks/use-filter-result';
 import { useMapFocus } from '../hooks/use-map-focus';
+import { useSelection } from '../hooks/use-selection';
 
 const PANEL_HEIGHT = 330;
+/** Until it has been measured. */
+const LIKELY_TOOLBAR_REACH = 118;
 
 export function MapScreen(): ReactElement {
+  useFilterLink();
   const { t } = useTranslation('map');
-  const { places, placeById } = useCity();
-  const matches = Uint32Array.from(places.keys());
-  const [choice] = usePanelChoice();
-  const nearest = useNearest()?.map((row) => row.place) ?? null;
+  const { places } = useCity();
+  const { matches, wards, applyCount } = useFilterResult();
+  const searching = useIsSearching();
+  const [choice, choose] = usePanelChoice();
+  const nearest = useNearest()?.map((row) => row.place);
   const [focus, setFocus] = useMapFocus(choice, nearest);
-  const [top, setTop] = useState(120);
+  const { selected, neighbours, select } = useSelection(matches);
+  const [top, setTop] = useState(LIKELY_TOOLBAR_REACH);
   const [cover, setCover] = useState<PanelCover>({ left: 0, bottom: PANEL_HEIGHT });
-  const [pickedIds, setPickedIds] = useState<readonly string[]>([]);
-  const [selected, ...neighbours] = pickedIds.flatMap((id) => placeById.get(id) ?? []);
 
-  const pick = (picked: readonly Place[]): void => {
-    const beside =
-      picked.length > 0
-        ? Array.from(matches, (index) => places[index]).filter((place) =>
-            onSameSpot(place, picked[0])
-          )
-        : [];
-    setPickedIds([...new Set([...picked, ...beside].map((place) => place.id))]);
+  const [fittedApply, setFittedApply] = useState(0);
+  if (fittedApply !== applyCount) {
+    const outlines = wards.flatMap((ward) => ward.polygon.coordinates.flat(2));
+    setFittedApply(applyCount);
+    setFocus({ points: outlines.concat(Array.from(matches, (index) => pointOf(places[index]))) });
+    select([]);
+  }
+  useLayoutEffect(() => {
+    if (applyCount > 0) choose('matches');
+  }, [applyCount, choose]);
+
+  const pickOnMap = (picked: readonly Place[]): void => {
+    select(picked);
     setFocus({ points: picked.slice(0, 1).map(pointOf), gentle: true });
+  };
+  const pickFromList = (place: Place): void => {
+    select([place]);
+    setFocus({ points: [pointOf(place)] });
   };
 
   return (
@@ -50,36 +67,43 @@ export function MapScreen(): ReactElement {
         focus={focus}
         insets={{ top, ...cover }}
         onFocus={setFocus}
-        onPick={pick}
+        onPick={pickOnMap}
         selected={selected}
         shown={matches}
-        wards={[]}
+        wards={wards}
       />
       <MapToolbar onReach={setTop} />
-      <MapCorners cover={cover} onFocus={setFocus} />
+      {!searching && <MapCorners cover={cover} onFocus={setFocus} />}
       <Panel
-        contentKey={selected?.id}
+        contentKey={`${applyCount} ${selected?.id}`}
+        filled={searching}
         inTabs
         label={t('panel.name')}
         onCover={setCover}
         restHeight={PANEL_HEIGHT}
         top={top}
       >
-        {selected ? (
+        {searching && <MapSearch onPick={pickFromList} />}
+        {!searching && selected && (
           <PlacePreview
             key={selected.id}
             neighbours={neighbours}
-            onClose={() => pick([])}
-            onPick={(place) => pick([place, selected, ...neighbours])}
+            onClose={() => pickOnMap([])}
+            onPick={(place) => pickOnMap([place, ...neighbours, selected])}
             place={selected}
           />
-        ) : (
+        )}
+        {!searching && !selected && (
           <NearestHelp
             matchCount={matches.length}
             matches={
-              <MatchList matches={matches} onPick={(place) => pick([place])} openFirst={false} />
+              matches.length > 0 ? (
+                <MatchList matches={matches} onPick={pickFromList} />
+              ) : (
+                <NoMatches />
+              )
             }
-            onPick={(place) => pick([place])}
+            onPick={pickFromList}
           />
         )}
       </Panel>
