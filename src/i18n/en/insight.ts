@@ -1,1 +1,29 @@
-export const insight = {};
+export const insight = {
+  empty: 'No places match this filter',
+  categories_one: '{{count}} category',
+  categories_other: '{{count}} categories',
+  byCategory: 'By category',
+  byKind: 'By kind',
+  hint: 'Tap any bar to see its places on the map.',
+  bar_one: '{{name}}: {{count}} place',
+  bar_other: '{{name}}: {{count}} places',
+  phone: {
+    title: 'With a phone number',
+    percent: '{{percent}}%',
+    share_one: '{{part}} of {{count}} place',
+    share_other: '{{part}} of {{count}} places',
+    spoken: 'With a phone number: {{percent}}%, {{share}}',
+  },
+  wards: {
+    title: 'By ward',
+    top: 'By ward · top {{top}}',
+    all: 'all wards',
+    count_one: '{{count}} ward',
+    count_other: '{{count}} wards',
+    rest: 'The rest',
+    map: 'Map of the wards, shaded by how many places match',
+    empty_one: '{{count}} ward with no match',
+    empty_other: '{{count}} wards with no match',
+    emptyNote: 'Tap a ward to find the nearest ones that have a match.',
+  },
+};

@@ -1,0 +1,23 @@
+/** One shade of the ward map, for counts from `least` to `most`. */
+export interface Shade {
+  readonly least: number;
+  readonly most: number;
+  readonly opacity: number;
+}
+
+/** No step lies between the last two, where neither a dark nor a light label could be read. */
+const OPACITIES = [0.12, 0.28, 0.48, 1];
+
+/** A blank for zero, then even bands up to the highest count, which gets the strongest shade. */
+export function shadesUpTo(highest: number): Shade[] {
+  const opacities = OPACITIES.slice(Math.max(0, OPACITIES.length - highest));
+  const endOf = (band: number): number => Math.round((highest * band) / opacities.length);
+  return [
+    { least: 0, most: 0, opacity: 0 },
+    ...opacities.map((opacity, band) => ({
+      least: endOf(band) + 1,
+      most: endOf(band + 1),
+      opacity,
+    })),
+  ];
+}
