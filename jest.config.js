@@ -20,6 +20,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
+    setupFiles: ['<rootDir>/test/app/map-views.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorRole, SIZE, SPACE } from '@/constants/theme';
+import { type ColorRole, SIZE } from '@/constants/theme';
 
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 12,
     minHeight: SIZE.row,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 10,
   },
   words: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export const nearby = {
     whereChosen: 'The starting point that you set',
     area: 'Area',
     near: 'Near',
-    landmark: '{{name}}, {{distance}} away',
+    away: '{{distance}} away',
     position: 'Position',
     coordinates: '{{lat}} {{northSouth}}, {{lon}} {{eastWest}}',
     north: 'N',

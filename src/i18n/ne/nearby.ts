@@ -30,7 +30,7 @@ export const nearby: typeof english = {
     whereChosen: 'तपाईंले छानेको सुरु गर्ने ठाउँ',
     area: 'क्षेत्र',
     near: 'नजिकै',
-    landmark: '{{name}}, {{distance}} पर',
+    away: '{{distance}} पर',
     position: 'निर्देशाङ्क',
     coordinates: '{{lat}} {{northSouth}}, {{lon}} {{eastWest}}',
     north: 'उत्तर',

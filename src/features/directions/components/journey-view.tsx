@@ -96,7 +96,7 @@ export function JourneyView({ place, origin }: JourneyViewProps): ReactElement {
           />
         )}
       </View>
-      <Panel label={t('common:directions')} onCover={setCover} restHeight={340} top={top}>
+      <Panel label={t('common:directions')} onCover={setCover} restHeight={360} top={top}>
         {pinned && <View style={styles.padded}>{summary}</View>}
         <ScrollView contentContainerStyle={[styles.padded, styles.content]} tabIndex={0}>
           {!pinned && summary}
@@ -169,5 +169,5 @@ const styles = StyleSheet.create({
   },
   padded: { paddingHorizontal: SPACE.md },
   content: { gap: SPACE.sm, paddingVertical: SPACE.sm },
-  footer: { paddingBottom: SPACE.md },
+  footer: { paddingBottom: SPACE.md, paddingTop: SPACE.sm },
 });

@@ -61,10 +61,10 @@ export function WhereToSendHelp(): ReactElement {
         )}
         {landmark && (
           <FactRow label={t('sos.near')}>
-            {t('sos.landmark', {
-              name: wording.place(landmark.thing),
-              distance: wording.shortDistance(landmark.distanceM),
-            })}
+            <Text selectable>{wording.place(landmark.thing)}</Text>
+            <Text color="muted" variant="small">
+              {t('sos.away', { distance: wording.shortDistance(landmark.distanceM) })}
+            </Text>
           </FactRow>
         )}
         <FactRow label={t('sos.position')}>

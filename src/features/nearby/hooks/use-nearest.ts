@@ -31,7 +31,8 @@ export function useNearest(): readonly NearestRow[] | null {
   const hasOrigin = useOrigin() !== null;
   const statusOf = useOpenStatus();
   const candidates = choice === 'matches' ? [] : places.filter(SHORTCUTS[choice].includes);
-  const trips = useTrips(candidates, SEARCHED);
+  // An emergency room is never closed, and every launch waits for this search.
+  const trips = useTrips(candidates, choice === 'emergency' ? LISTED : SEARCHED);
   if (candidates.length === 0) return [];
 
   const rows = hasOrigin

@@ -12,6 +12,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useChoiceCount } from '@/features/filter/hooks/use-filter';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const theme = useTheme();
   const { number } = useWording();
-  const filterChoices: number = 0;
+  const filterChoices = useChoiceCount();
   return (
     <View
       aria-label={t('tabs.label')}

@@ -66,7 +66,7 @@ export function WelcomeScreen(): ReactElement {
       </View>
       <LanguageSwitch />
       {height / textScale >= PICTURE_FROM_HEIGHT && (
-        <WelcomePicture height={Math.min(240, height - (profile.fictional ? 690 : 630))} />
+        <WelcomePicture height={Math.min(280, height - (profile.fictional ? 650 : 570))} />
       )}
       <Text variant="heading">{t('title')}</Text>
       <Group>
