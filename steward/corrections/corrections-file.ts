@@ -33,7 +33,7 @@ export function groupBy<Item>(
  * The accepted rows of one target that no other has corrected in turn, one for each value. The
  * order of the rows plays no part, so a steward may sort the file.
  */
-function latestAccepted(rows: readonly SheetRow[], profile: PhoneProfile): SheetRow[] {
+export function latestAccepted(rows: readonly SheetRow[], profile: PhoneProfile): SheetRow[] {
   const accepted = rows.filter(({ status }) => status === 'accepted');
   if (accepted.length < 2) return accepted;
   const meaning = (text: string): string => JSON.stringify(readCell(rows[0].field, text, profile));
