@@ -1,0 +1,1 @@
+export { MyEditsScreen as default } from '@/features/edits/screens/my-edits-screen';
