@@ -4,7 +4,7 @@ import { toAsciiDigits } from '../digits';
 const MARKS = /[\u0300-\u036f]|\u093c|[\u200b-\u200d]/g;
 const LIGATURES = /[œæßø]/g;
 const SPELLED_OUT: Readonly<Record<string, string>> = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o' };
-const PUNCTUATION = /[-.,;:!?/|()[\]{}"'`\t\r\u00a0«»।॥\u2010-\u201f]/g;
+const PUNCTUATION = /[-.,;:!?/|()[\]{}"'`«»।॥\u2010-\u201f]|[^\S\n ]/g;
 /** Each is a word of its own, so that `<b>` or `%` finds only names that hold it. */
 const SYMBOLS = /[%_<>&+#@*=$^~\\]/g;
 const SPACES = /\s+/;
