@@ -8,7 +8,7 @@ export interface TileFiles {
   read(key: string): Promise<string | null>;
   /** Whole or not at all. */
   write(key: string, png: Uint8Array): Promise<void>;
-  removeAll(): Promise<void>;
+  remove(key: string): Promise<void>;
   freeBytes(): Promise<number>;
   /** Asks the system not to clear the tiles when it runs short of space. */
   protect(): Promise<void>;

@@ -17,7 +17,7 @@ export function createTileFiles(capacityBytes = Infinity) {
       if (png.length > freeBytes()) throw new Error('ENOSPC (No space left on device)');
       tiles.set(key, png);
     },
-    removeAll: async () => tiles.clear(),
+    remove: async (key) => void tiles.delete(key),
     freeBytes: async () => freeBytes(),
     protect: async () => {},
   };

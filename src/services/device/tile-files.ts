@@ -5,7 +5,8 @@ import type { TileFiles } from '../tile-files';
 export function openTileFiles(cityId: string): TileFiles {
   const folder = new Directory(Paths.document, 'tiles', cityId);
   return {
-    folderUri: folder.uri,
+    // react-native-maps adds a slash of its own.
+    folderUri: folder.uri.replace(/\/$/, ''),
     async sizeOf(key) {
       const file = new File(folder, key);
       return file.exists ? file.size : null;
@@ -20,8 +21,9 @@ export function openTileFiles(cityId: string): TileFiles {
       draft.write(png);
       draft.moveSync(new File(folder, key), { overwrite: true });
     },
-    async removeAll() {
-      if (folder.exists) folder.delete();
+    async remove(key) {
+      const file = new File(folder, key);
+      if (file.exists) file.delete();
     },
     freeBytes: async () => Paths.availableDiskSpace,
     // The system never clears the documents folder.

@@ -24,8 +24,8 @@ export function openTileFiles(cityId: string): TileFiles {
       const response = new Response(png.slice(), { headers: { 'Content-Type': 'image/png' } });
       await (await caches.open(name)).put(`/${key}`, response);
     },
-    async removeAll() {
-      await caches.delete(name);
+    async remove(key) {
+      await (await caches.open(name)).delete(`/${key}`);
     },
     async freeBytes() {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();

@@ -4,6 +4,7 @@ import { useServices } from '@/services/services-context';
 
 import { tileCacheOf } from '../storage/tile-cache';
 import { type TileStore, tileStoreOf } from '../storage/tile-store';
+import { useTileUpkeep } from './use-tile-upkeep';
 
 interface Tiles extends TileStore {
   /** When it changes, ask again for each tile that is grey or scaled up. */
@@ -13,6 +14,7 @@ interface Tiles extends TileStore {
 }
 
 export function useTiles(): Tiles {
+  useTileUpkeep();
   const services = useServices();
   const { files, status } = tileCacheOf(services);
   const revision = useStore(status, (state) => state.revision);

@@ -17,18 +17,25 @@ function isWholePng(bytes: Uint8Array): boolean {
 }
 
 /** Resolves with a whole PNG, and rejects on anything else. */
-export async function fetchTile({ fetch }: Services, tile: Tile): Promise<Uint8Array> {
+export async function fetchTile(
+  { fetch }: Services,
+  tile: Tile,
+  signal?: AbortSignal
+): Promise<Uint8Array> {
   const url = tileUrl(tile);
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const timer = setTimeout(abort, TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
   try {
-    const response = await fetch(url, { signal: timeout.signal });
+    const response = await fetch(url, { signal: request.signal });
     if (!response.ok) throw new Error(`${url} answered ${response.status}.`);
     const bytes = new Uint8Array(await response.arrayBuffer());
     if (!isWholePng(bytes)) throw new Error(`${url} did not answer with a whole PNG.`);
     return bytes;
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
   }
 }
 

@@ -38,6 +38,8 @@ export const tileStoreOf = perServices((services): TileStore => {
   const requests = new Map<string, Promise<string | null>>();
 
   const read = (tile: Tile): Promise<string | null> => files.read(tileKey(tile)).catch(report);
+  const isSaved = async (tile: Tile): Promise<boolean> =>
+    Boolean(await files.sizeOf(tileKey(tile)).catch(report));
 
   async function fetchAndKeep(tile: Tile): Promise<string> {
     await files.write(tileKey(tile), await fetchTile(services, tile)).catch(report);
@@ -94,8 +96,9 @@ export const tileStoreOf = perServices((services): TileStore => {
       const tiles = [...new Set(zooms)].flatMap((z) => tilesAtZoom(view, z));
       await Promise.all(
         tiles.map(async (tile) => {
-          const isSaved = await files.sizeOf(tileKey(tile)).catch(report);
-          if (!isSaved && (await request(tile))) announce();
+          if (await isSaved(tile)) return;
+          await request(tile);
+          if (await isSaved(tile)) announce();
         })
       );
     },

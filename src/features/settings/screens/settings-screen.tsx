@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Page } from '@/components/page';
 import { Text } from '@/components/text';
+import { OfflineMapSection } from '@/features/offline-map/components/offline-map-section';
 
 import { AboutSection } from '../components/about-section';
 import { DatasetSection } from '../components/dataset-section';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page inTabs title={t('common:tabs.settings')}>
       <DatasetSection />
+      <OfflineMapSection />
       <PreferenceSections />
       <AboutSection />
       <PrivacySection />
