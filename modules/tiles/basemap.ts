@@ -1,9 +1,7 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-
 import type { Position } from 'geojson';
 
 import type { MapFeature } from '../city/extract';
-import type { BBox, CityData, Tags } from '../city/model';
+import type { CityData, Tags } from '../city/model';
 import { TILE_POINTS, toWorld } from '../city/tile-grid';
 import { isCoastline, type Layer, layerOf } from './layers';
 import { seaOf } from './sea';
@@ -22,22 +20,10 @@ export interface Shape {
   readonly tunnel?: true;
 }
 
-export interface Basemap {
-  readonly bbox: BBox;
-  readonly shapes: readonly Shape[];
-}
+type Traits = Omit<Shape, 'parts'>;
 
 export function pointsPerUnit(z: number): number {
   return (TILE_POINTS * 2 ** z) / WORLD_UNITS;
-}
-
-function project(points: readonly Position[]): number[] {
-  const part: number[] = [];
-  for (const point of points) {
-    const [x, y] = toWorld(point);
-    part.push(Math.round(x * WORLD_UNITS), Math.round(y * WORLD_UNITS));
-  }
-  return part;
 }
 
 function namesOf(tags: Tags, localLanguage: string): string[] | undefined {
@@ -52,33 +38,62 @@ function linesOf({ geometry }: MapFeature): Position[][] {
   return [geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates];
 }
 
-function shapeOf(feature: MapFeature, localLanguage: string): Shape | null {
-  const { tags, geometry } = feature;
+function traitsOf({ tags, geometry }: MapFeature, localLanguage: string): Traits | null {
   // A closed way comes as an area even when it is a line: a roundabout, a path around a pond.
   const mayBeLine = geometry.type === 'MultiPolygon' && tags.area !== 'yes';
   const layer = layerOf(tags, geometry.type) ?? (mayBeLine && layerOf(tags, 'LineString'));
   if (!layer) return null;
   return {
     layer,
-    parts: linesOf(feature).map(project),
     names: layer === 'building' ? undefined : namesOf(tags, localLanguage),
     tunnel: ['yes', 'culvert'].includes(tags.tunnel) || undefined,
   };
 }
 
-/** All that tiles are drawn from, as one file. */
+/**
+ * All that tiles are drawn from, as one file: the count of numbers, the numbers (32 bits each),
+ * then a JSON list of traits. A shape is its traits' index, its count of parts, and each part's
+ * length and coordinates.
+ */
 export function packBasemap(
   features: readonly MapFeature[],
   { bounds, profile }: Pick<CityData, 'bounds' | 'profile'>
 ): Uint8Array {
   const coastlines = features.filter(({ tags }) => isCoastline(tags)).flatMap(linesOf);
   const sea = seaOf(coastlines, bounds.bbox);
-  const shapes = features
-    .concat(sea ? { tags: { natural: 'water' }, geometry: sea } : [])
-    .flatMap((feature) => shapeOf(feature, profile.languages[0]) ?? []);
-  return gzipSync(JSON.stringify({ bbox: bounds.bbox, shapes } satisfies Basemap), { level: 1 });
+  const traitIndexes = new Map<string, number>();
+  const numbers = [0];
+  for (const feature of features.concat(sea ? { tags: { natural: 'water' }, geometry: sea } : [])) {
+    const traits = traitsOf(feature, profile.languages[0]);
+    if (!traits) continue;
+    const json = JSON.stringify(traits);
+    const traitIndex = traitIndexes.get(json) ?? traitIndexes.size;
+    traitIndexes.set(json, traitIndex);
+    const lines = linesOf(feature);
+    numbers.push(traitIndex, lines.length);
+    for (const line of lines) {
+      numbers.push(line.length * 2);
+      for (const point of line) {
+        const [x, y] = toWorld(point);
+        numbers.push(Math.round(x * WORLD_UNITS), Math.round(y * WORLD_UNITS));
+      }
+    }
+  }
+  numbers[0] = numbers.length;
+  const traitList = `[${[...traitIndexes.keys()].join()}]`;
+  return Buffer.concat([Buffer.from(new Int32Array(numbers).buffer), Buffer.from(traitList)]);
 }
 
-export function unpackBasemap(bytes: Uint8Array): Basemap {
-  return JSON.parse(gunzipSync(bytes).toString());
+export function unpackBasemap(bytes: Buffer): Shape[] {
+  const count = bytes.readInt32LE();
+  const traits: Traits[] = JSON.parse(bytes.toString('utf8', count * 4));
+  const shapes: Shape[] = [];
+  let at = 1;
+  const next = (): number => bytes.readInt32LE(4 * at++);
+  const nextList = <T>(nextItem: () => T): T[] => new Array(next()).fill(0).map(nextItem);
+  while (at < count) {
+    const { layer, names, tunnel } = traits[next()];
+    shapes.push({ layer, names, tunnel, parts: nextList(() => nextList(next)) });
+  }
+  return shapes;
 }

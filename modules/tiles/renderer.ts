@@ -2,7 +2,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import Flatbush from 'flatbush';
 
 import { type Tile, TILE_PIXELS, TILE_POINTS } from '../city/tile-grid';
-import { type Basemap, pointsPerUnit, type Shape } from './basemap';
+import { pointsPerUnit, type Shape } from './basemap';
 import { drawShapes } from './draw-shapes';
 import { type Label, layOutLabels } from './labels';
 import { drawLettering } from './lettering';
@@ -31,7 +31,7 @@ function indexShapes(shapes: readonly Shape[]): Flatbush {
 }
 
 /** Returns a function that draws one tile as a PNG. Both block, so they belong in a worker. */
-export function createRenderer({ shapes }: Basemap): (tile: Tile) => Uint8Array {
+export function createRenderer(shapes: readonly Shape[]): (tile: Tile) => Uint8Array {
   if (shapes.length === 0) return encodeBlankTile;
   const index = indexShapes(shapes);
   const named = shapes.filter((shape) => shape.names);
