@@ -40,7 +40,10 @@ export async function tileRoutes(app: FastifyInstance, { dataDir }: Options): Pr
 
   async function open(): Promise<CityTiles> {
     const { manifest, city } = await readPublished(dataDir);
-    const source = await openTileSource(dataDir, manifest.version, (text) => app.log.error(text));
+    const source = await openTileSource(dataDir, manifest.version, {
+      lowPriority: true,
+      warn: (text) => app.log.error(text),
+    });
     return { bbox: city.bounds.bbox, source };
   }
 

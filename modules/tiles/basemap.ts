@@ -27,7 +27,7 @@ export function pointsPerUnit(z: number): number {
 }
 
 function namesOf(tags: Tags, localLanguage: string): string[] | undefined {
-  const names = [tags['name:en'], tags.name, tags[`name:${localLanguage}`]].filter(Boolean);
+  const names = [tags.name, tags['name:en'], tags[`name:${localLanguage}`]].filter(Boolean);
   const latin = names.find((name) => !OTHER_SCRIPT.test(name));
   const local = names.findLast((name) => OTHER_SCRIPT.test(name));
   return names.length > 0 ? [latin, local].filter((name) => name !== undefined) : undefined;

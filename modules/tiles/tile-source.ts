@@ -14,6 +14,13 @@ const CACHE_FOLDER = '.tile-cache';
 /** Each worker holds the whole base map. */
 const MAX_WORKERS = 4;
 const WORKER_IDLE_MS = 300_000;
+const LOW_PRIORITY_NICENESS = 10;
+
+interface SourceOptions {
+  readonly warn?: (message: string) => void;
+  /** On a busy or single core, the rest of the program runs first. */
+  readonly lowPriority?: boolean;
+}
 
 export interface TileSource {
   png(tile: Tile): Promise<Uint8Array>;
@@ -54,7 +61,7 @@ async function removeOtherEditions(cacheDir: string, edition: string): Promise<v
 export async function openTileSource(
   publishedDir: string,
   version: string,
-  warn: (message: string) => void = console.warn
+  { warn = console.warn, lowPriority = false }: SourceOptions = {}
 ): Promise<TileSource> {
   const basemapPath = join(publishedDir, basemapFile(version));
   if (!existsSync(basemapPath)) {
@@ -77,8 +84,7 @@ export async function openTileSource(
     minThreads: 0,
     maxThreads: Math.min(MAX_WORKERS, availableParallelism()),
     idleTimeout: WORKER_IDLE_MS,
-    // On a busy or single core, routes come first.
-    niceIncrement: 19,
+    niceIncrement: lowPriority ? LOW_PRIORITY_NICENESS : 0,
     // A worker that waits on atomics never runs the finalizers that free each tile's pixels.
     atomics: 'disabled',
   });
