@@ -10,6 +10,8 @@ import { tileRoutes } from './tile-routes';
 import { webRoutes } from './web-routes';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/** Up to this size, one call to gzip costs less than setting up a stream. */
+const LONG_ROUTE_BYTES = 65_536;
 
 export async function createServer(
   { dataDir, webDir, routesPerMinute, trustedProxies }: ServerConfig,
@@ -33,7 +35,11 @@ export async function createServer(
 
   // Everything here is public and needs no cookie, so a web app on any origin may read it.
   await app.register(cors, { origin: '*', methods: ['GET', 'HEAD'] });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: LONG_ROUTE_BYTES,
+  });
   await app.register(datasetRoutes, { dataDir });
   await app.register(tileRoutes, { dataDir });
   await app.register(directionsRoutes, { service: streets, routesPerMinute });

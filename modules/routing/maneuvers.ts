@@ -6,7 +6,6 @@ import type { StreetGraph, TravelLayer } from './street-graph';
 const STRAIGHT_DEG = 30;
 const SLIGHT_DEG = 55;
 const SQUARE_DEG = 130;
-const SHARP_DEG = 170;
 /** A road that is not at least this much further from straight ahead makes a fork. */
 const FORK_DEG = 20;
 
@@ -19,8 +18,7 @@ export function maneuverOf(angleDeg: number): Maneuver {
   const side = angleDeg < 0 ? 'left' : 'right';
   if (size < STRAIGHT_DEG) return 'straight';
   if (size < SLIGHT_DEG) return `slight-${side}`;
-  if (size < SQUARE_DEG) return side;
-  return size < SHARP_DEG ? `sharp-${side}` : 'u-turn';
+  return size < SQUARE_DEG ? side : `sharp-${side}`;
 }
 
 /** What to tell someone between two arcs, or null where they would go the right way untold. */
@@ -36,20 +34,25 @@ export function maneuverAt(
   const junction = graph.arcHead[from];
   const angleDeg = turnDeg(graph, from, to);
   const size = Math.abs(angleDeg);
-  const leavesBiggerRoad = pace[to >> 1] > pace[from >> 1];
+  const fromPace = pace[from >> 1];
+  const toPace = pace[to >> 1];
 
   for (let slot = firstExit[junction]; slot < firstExit[junction + 1]; slot++) {
     const other = exits[slot];
-    if (other === to || other === (from ^ 1) || !layer.arcs[other]) continue;
+    if (other === to || other === (from ^ 1)) continue;
     const otherDeg = turnDeg(graph, from, other);
-    const isAhead = Math.abs(otherDeg) < size + FORK_DEG;
-    const isSmaller = pace[other >> 1] > pace[to >> 1];
-    const joinsBiggerRoad = pace[to >> 1] < pace[from >> 1];
+    const otherPace = pace[other >> 1];
+
     if (size >= SLIGHT_DEG) {
-      if (!isSmaller || leavesBiggerRoad || joinsBiggerRoad || Math.abs(otherDeg) < STRAIGHT_DEG) {
-        return maneuverOf(angleDeg);
-      }
-    } else if ((isAhead && !isSmaller) || (leavesBiggerRoad && pace[other >> 1] < pace[to >> 1])) {
+      // A one-way street that may not be entered still makes a corner into a junction.
+      const isRoad = layer.arcs[other] || layer.arcs[other ^ 1];
+      const isLaneOffBend =
+        toPace === fromPace && otherPace > toPace && Math.abs(otherDeg) >= STRAIGHT_DEG;
+      if (isRoad && !isLaneOffBend) return maneuverOf(angleDeg);
+    } else if (layer.arcs[other]) {
+      const isFork = otherPace <= toPace && Math.abs(otherDeg) < size + FORK_DEG;
+      const leavesMainRoad = toPace > fromPace && toPace > otherPace;
+      if (!isFork && !leavesMainRoad) continue;
       if (Math.abs(otherDeg) >= SLIGHT_DEG) return maneuverOf(angleDeg);
       return angleDeg < otherDeg ? 'slight-left' : 'slight-right';
     }

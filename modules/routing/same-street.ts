@@ -24,9 +24,18 @@ function skeletonOf(name: string): string {
   );
 }
 
-/** Some names have a locality or a second name after a comma. */
+const knownSkeletons = new WeakMap<Named, readonly string[]>();
+
+/** Of the whole name, then of each part: some have a locality or a second name after a comma. */
+function skeletonsOf(street: Named): readonly string[] {
+  const skeletons =
+    knownSkeletons.get(street) ?? [street.name, ...street.name.split(/[,;]/)].map(skeletonOf);
+  knownSkeletons.set(street, skeletons);
+  return skeletons;
+}
+
 function isPartOf(short: Named, long: Named): boolean {
-  return [long.name, ...long.name.split(/[,;]/)].map(skeletonOf).includes(skeletonOf(short.name));
+  return skeletonsOf(long).includes(skeletonsOf(short)[0]);
 }
 
 /** True for "Aadarsha Marg" and "आदर्श मार्ग", and for two streets with no name. */

@@ -25,6 +25,7 @@ interface Stretch {
 
 /** Two turns closer than this are one movement, as at a staggered crossroads. */
 const JOG_M = 15;
+const U_TURN_DEG = 150;
 /** A nameless road this short goes by the name of the street that it leads onto. */
 const SLIP_ROAD_M = 100;
 const PASSING_NAME_M = 150;
@@ -81,6 +82,13 @@ function isWorthNaming(current: Stretch, next: Stretch, after: Stretch | undefin
   return next.distanceM >= (onlyInterrupts ? INTERRUPTION_M : PASSING_NAME_M);
 }
 
+/** Two turns that lead back down the same street are a U-turn across a divided road. */
+function jogManeuver(before: Stretch, { street, angleDeg }: Stretch): Maneuver {
+  const goesBack =
+    Math.abs(angleDeg) >= U_TURN_DEG && street && isSameStreet(street, before.street);
+  return goesBack ? 'u-turn' : maneuverOf(angleDeg);
+}
+
 /** Joins the stretches that a person would not think of as two. */
 function joinStretches([first, ...rest]: readonly Stretch[]): Stretch[] {
   const joined = [first];
@@ -95,7 +103,8 @@ function joinStretches([first, ...rest]: readonly Stretch[]): Stretch[] {
     } else if (isJog && current.exit === null && next.exit === null) {
       current.street = next.street;
       current.angleDeg = signedDeg(current.angleDeg + next.angleDeg);
-      if (current.maneuver !== 'depart') current.maneuver = maneuverOf(current.angleDeg);
+      if (current.maneuver !== 'depart')
+        current.maneuver = jogManeuver(joined[joined.length - 2], current);
     } else {
       return joined.push(next);
     }

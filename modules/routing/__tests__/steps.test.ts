@@ -74,6 +74,18 @@ describe('steps', () => {
     expect(await told(sketch(CROSSROADS, { sc: {}, ce: {} }), 's', 'e')).toBe('depart, arrive');
   });
 
+  it('make one U-turn of the two turns across a divided road', async () => {
+    const road = { name: 'Ring Road', oneway: 'yes' };
+    const town = sketch(
+      `
+      a s         b   c
+      f t         e   d`,
+      { asbc: road, detf: road, cd: {}, fa: {}, be: {} },
+      { scale: 0.1 }
+    );
+    expect(await told(town, 's', 't')).toBe('depart Ring Road, u-turn Ring Road, arrive');
+  });
+
   const FORK = `
     l r
 
