@@ -31,6 +31,9 @@ const NO = /^(?:no|n|false|0)$/i;
 const POSITION = /^(-?\d{1,2}[.,]\d+)[,; ]+(-?\d{1,3}[.,]\d+)$/;
 const SCIENTIFIC_NUMBER = /^\d[.,]\d+e\+?\d+$/i;
 const SPREADSHEET_DATE = /^(?:\d{1,2}[-. ]+[a-z]{3}|[a-z]{3}-\d{1,2}|\d+([/.-])\d+\1\d+)$/i;
+const FORMULA_ERROR = /^(?:#(?:NAME\?|N\/A|(?:REF|VALUE|NUM|NULL|DIV\/0)!)|Err:\d{3})$/;
+/** What Excel's plain "CSV" leaves of a word in a script that its code page lacks. */
+const LOST_WORD = /(?:^| )\?{3,}/;
 const RETYPE = 'Format the column as text and type it again';
 
 /** Makes `Opening hours`, `opening_hours` and `openingHours` the same word. */
@@ -108,6 +111,8 @@ export function readCell(
   profile: PhoneProfile
 ): Change | string {
   if (!text) return `it is empty. Write ${NONE} to clear the field`;
+  if (FORMULA_ERROR.test(text)) return `the spreadsheet took it for a formula. ${RETYPE}`;
+  if (LOST_WORD.test(text)) return 'its letters were lost. Type it again and save as "CSV UTF-8"';
   const read: CellReader = CELL_READERS[field];
   return read(text.toLowerCase() === NONE ? '' : text, profile);
 }
