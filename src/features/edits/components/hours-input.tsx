@@ -64,7 +64,7 @@ export function HoursInput({
           <Chip
             key={preset.text}
             label={linesOf(preset.hours)
-              .flatMap(({ open, text }) => (open ? text : []))
+              .flatMap(({ brief }) => brief || [])
               .join(', ')}
             onPress={() => onChange(preset.text === value ? '' : preset.text)}
             role="checkbox"

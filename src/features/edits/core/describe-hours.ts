@@ -4,7 +4,8 @@ import type { TFunction } from 'i18next';
 
 export interface HoursLine {
   readonly text: string;
-  readonly open: boolean;
+  /** For a chip: empty on closed days, and with no days where it holds for all. */
+  readonly brief: string;
 }
 
 /** Nepali names the part of the day where English has am and pm. Each starts at the hour given. */
@@ -41,10 +42,11 @@ export function describeHours(
   week.forEach((times, last) => {
     if (times === week[last + 1]) return;
     const range = first === last ? names[first] : `${names[first]}–${names[last]}`;
-    const days = last - first === 6 ? t('hours.daily') : range;
-    lines.push({ text: `${days} ${times || t('hours.closed')}`, open: times !== '' });
+    const daily = last - first === 6;
+    const text = `${daily ? t('hours.daily') : range} ${times || t('hours.closed')}`;
+    lines.push({ text, brief: daily || !times ? times : text });
     first = last + 1;
   });
-  if (hours.closedOnHolidays) lines.push({ text: t('hours.closedOnHolidays'), open: false });
+  if (hours.closedOnHolidays) lines.push({ text: t('hours.closedOnHolidays'), brief: '' });
   return lines;
 }
