@@ -2,11 +2,13 @@ import { Command } from 'commander';
 
 import { applyCommand } from './apply-command';
 import { buildCommand } from './build-command';
+import { exportCommand } from './export-command';
 
 new Command('steward')
   .description("Build and look after a city's data for Najik")
   .addCommand(buildCommand)
   .addCommand(applyCommand)
+  .addCommand(exportCommand)
   .parseAsync()
   .catch((error: Error) => {
     console.error(error.message);

@@ -1,47 +1,97 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { nextVersion } from '@modules/city/dataset-version';
+import { createWardFinder, pointOf } from '@modules/city/geometry';
 import type { Manifest } from '@modules/city/manifest';
-import type { CityData } from '@modules/city/model';
-import { MANIFEST_FILE } from '@modules/published/file-names';
-import { readPublished } from '@modules/published/read-published';
+import type { CityData, Place, Ward } from '@modules/city/model';
 import { buildStreetGraph } from '@modules/routing/build-graph';
 import { packBasemap } from '@modules/tiles/basemap';
 
+import { applyCorrections } from '../corrections/apply-corrections';
+import { readCorrectionsFile } from '../corrections/corrections-file';
 import { readProfile } from '../read-profile';
-import { assignWards, importCity } from './import-city';
+import { findProblems, type Problem } from './find-problems';
+import { importCity, type ImportedCity } from './import-city';
+import { findDrasticLosses, type PreviousRelease, readPreviousRelease } from './previous-release';
 import { publish } from './publish';
 
 export interface BuildOptions {
   readonly cityDir: string;
   readonly sourcesDir?: string;
   readonly outDir?: string;
+  readonly allowLoss?: boolean;
+  readonly onStep?: (step: string) => void;
 }
 
-export async function buildCity({ cityDir, sourcesDir, outDir }: BuildOptions): Promise<Manifest> {
-  const profile = await readProfile(cityDir);
-  const dir = outDir ?? join('dist/published', profile.id);
-  const previous = existsSync(join(dir, MANIFEST_FILE)) ? await readPublished(dir) : null;
-  const previousVersion = previous?.manifest.version ?? null;
-  const now = new Date();
-  const version = nextVersion(now, previousVersion);
+export interface BuildResult {
+  readonly outDir: string;
+  readonly manifest: Manifest;
+  readonly city: CityData;
+  readonly previous: PreviousRelease | null;
+  readonly correctionCount: number;
+  readonly problems: readonly Problem[];
+}
 
-  const { streets, mapFeatures, sources, ...imported } = await importCity(
-    sourcesDir ?? join(cityDir, 'sources'),
-    profile,
-    version
+function assignWards(places: readonly Place[], wards: readonly Ward[]): Place[] {
+  const findWard = createWardFinder(wards);
+  return places.map((place) => ({ ...place, wardId: findWard(pointOf(place))?.id ?? null }));
+}
+
+function sourceProblems({ streets, openWards }: ImportedCity): Problem {
+  const lines = openWards.map((ward) => `The outline of ${ward} has a gap, so it is left out.`);
+  if (streets.ways.length === 0) lines.unshift('There are no streets, so there will be no routes.');
+  return { title: 'Gaps in the sources', lines };
+}
+
+function refuseLosses(losses: readonly string[]): void {
+  if (losses.length === 0) return;
+  throw new Error(
+    [
+      'Nothing was published: this build loses much of the published version.',
+      ...losses.map((loss) => `  ${loss}`),
+      'Check that no source file is missing. If the loss is right, add --allow-loss.',
+    ].join('\n')
   );
-  const places = assignWards(imported.places, imported.wards);
+}
+
+export async function buildCity(options: BuildOptions): Promise<BuildResult> {
+  const { cityDir, sourcesDir = join(cityDir, 'sources'), onStep } = options;
+  const profile = await readProfile(cityDir);
+  const corrections = await readCorrectionsFile(cityDir, profile);
+  const outDir = options.outDir ?? join('dist/published', profile.id);
+  const previous = await readPreviousRelease(outDir);
+  if (previous && 'city' in previous && previous.city.profile.id !== profile.id) {
+    throw new Error(
+      `${outDir} holds ${previous.city.profile.name.en}. Give each city its own --out.`
+    );
+  }
+  const now = new Date();
+  const version = nextVersion(now, previous?.manifest.version ?? null);
+
+  onStep?.(`Reading ${sourcesDir}`);
+  const imported = await importCity(sourcesDir, profile, version);
+  const { bounds, wards, localities, sources } = imported;
+  const corrected = applyCorrections(imported.places, corrections, {
+    bbox: bounds.bbox,
+    datasetVersion: version,
+  });
+  const places = assignWards(corrected.places, wards);
   const meta = { version, publishedAt: now.toISOString(), placeCount: places.length, sources };
-  const city: CityData = { ...imported, places, profile, meta };
-  return publish(
-    dir,
-    {
-      city,
-      streetGraph: buildStreetGraph(streets, profile),
-      basemap: packBasemap(mapFeatures, city),
-    },
-    previousVersion
-  );
+  const city = { meta, profile, bounds, wards, localities, places };
+
+  onStep?.('Joining the streets');
+  const streetGraph = buildStreetGraph(imported.streets, profile);
+  if (previous && !options.allowLoss)
+    refuseLosses(findDrasticLosses(previous, { city, streetGraph }));
+
+  onStep?.(`Writing ${outDir}`);
+  const basemap = packBasemap(imported.mapFeatures, city);
+  const release = { city, streetGraph, basemap };
+  const manifest = await publish(outDir, release, previous?.manifest.version ?? null);
+  const problems = [
+    sourceProblems(imported),
+    { title: 'Corrections', lines: corrected.findings.map((finding) => finding.message) },
+    ...findProblems(places),
+  ];
+  return { outDir, manifest, city, previous, correctionCount: corrected.appliedCount, problems };
 }

@@ -1,115 +1,120 @@
-import { toAsciiDigits } from '@modules/city/digits';
-import { createWardFinder, inPolygon, pointOf } from '@modules/city/geometry';
-import type { CityBounds, Locality, LonLat, Named, Tags, Ward } from '@modules/city/model';
-import type { CityProfile } from '@modules/city/profile';
 import type { MultiPolygon } from 'geojson';
 import polylabel from 'polylabel';
 
-import { isAdministrative, type SourceFeature } from '../sources/source';
-import { distinctNames } from './localities';
-import { namesOf, otherNamesOf } from './names';
-import { positionsOf, rounded } from './shapes';
+import { toAsciiDigits } from '@modules/city/digits';
+import { inPolygon } from '@modules/city/geometry';
+import type { CityBounds, Locality, LonLat, Tags, Ward } from '@modules/city/model';
+import { readNames } from '@modules/city/names';
+import type { CityProfile } from '@modules/city/profile';
 
-interface Area {
-  readonly id: string;
-  readonly tags: Tags;
-  readonly polygon: MultiPolygon;
-  readonly labelPoint: LonLat;
-}
+import { pointsOf, roundPoint } from '../sources/shapes';
+import { isBoundary, type SourceFeature } from '../sources/source';
+import { findNeighbours } from './ward-neighbours';
+import { wardSubtitles } from './ward-subtitles';
+import { countOf } from './wording';
 
 const LABEL_PRECISION_DEG = 0.0001;
-const NUMBER = /[0-9०-९]+/g;
+
+type Division = Omit<Ward, 'localities' | 'neighbourIds'>;
+
+export function isWard(tags: Tags, profile: CityProfile): boolean {
+  return isBoundary(tags) && Number(tags.admin_level) === profile.wardAdminLevel;
+}
+
+function readNumber(tags: Tags, name: string): number | null {
+  const tagged = [tags.ward, tags.ref].map((text) =>
+    /^\d+$/.exec(toAsciiDigits(text ?? '').trim())
+  );
+  const digits = tagged.find(Boolean)?.[0] ?? toAsciiDigits(name).match(/\d+/g)?.at(-1);
+  return digits ? Number(digits) : null;
+}
 
 function labelPointOf({ coordinates }: MultiPolygon): LonLat {
-  const poles = coordinates.map((rings) => polylabel(rings as LonLat[][], LABEL_PRECISION_DEG));
-  return rounded(poles.sort((a, b) => b.distance - a.distance)[0]);
+  const poles = coordinates.map((rings) => polylabel(rings, LABEL_PRECISION_DEG));
+  return roundPoint(poles.reduce((best, pole) => (pole.distance > best.distance ? pole : best)));
 }
 
-/** The `ward` or `ref` tag, else the last number in the name. */
-function wardNumber(tags: Tags, name: string): number | null {
-  const digits = [tags.ward, tags.ref, name]
-    .map((text) => text?.match(NUMBER)?.at(-1))
-    .find(Boolean);
-  return digits ? Number(toAsciiDigits(digits)) : null;
-}
-
-function areasOfLevel(
-  features: readonly SourceFeature[],
-  bounds: CityBounds,
+/** The boundaries that close and lie inside the city. Its neighbours' wards do not. */
+function divisionsIn(
+  boundaries: readonly SourceFeature[],
+  city: CityBounds,
   profile: CityProfile
-): Area[] {
-  const areas = features
-    .flatMap(({ id, tags, geometry }) =>
-      isAdministrative(tags) && geometry.type === 'MultiPolygon' && id !== profile.boundaryId
-        ? [{ id, tags, polygon: geometry, labelPoint: labelPointOf(geometry) }]
-        : []
-    )
-    .filter(({ labelPoint }) => inPolygon(labelPoint, bounds.polygon));
-  const atLevel = (level: string): Area[] => areas.filter(({ tags }) => tags.admin_level === level);
-
-  const wards = atLevel(String(profile.wardAdminLevel));
-  if (wards.length > 0) return wards;
-  const candidates = [...new Set(areas.map(({ tags }) => tags.admin_level))].map(
-    (level) => `\n  ${level}: ${atLevel(level).length}, such as ${atLevel(level)[0].tags.name}`
-  );
-  const help =
-    candidates.length > 0
-      ? `Set wardAdminLevel to one of these:${candidates.join('')}`
-      : 'They hold no smaller area inside it at any level.';
-  throw new Error(
-    `The sources hold no ward at admin_level=${profile.wardAdminLevel} in the city. ${help}`
-  );
+): Division[] {
+  return boundaries.flatMap(({ id, tags, shapes: [polygon] }) => {
+    if (polygon?.type !== 'MultiPolygon') return [];
+    const labelPoint = labelPointOf(polygon);
+    if (!inPolygon(labelPoint, city.polygon)) return [];
+    const names = readNames(tags, profile.languages);
+    const number = readNumber(tags, names.name);
+    // A closed way with neither is only the outline of a relation, tagged like it.
+    return names.name || number !== null ? { id, ...names, number, polygon, labelPoint } : [];
+  });
 }
 
-/** Wards that share a border share its points. Two shared points tell a border from a corner. */
-function neighboursOf(areas: readonly Area[]): (area: Area) => string[] {
-  const keysOf = (area: Area): Set<string> => new Set(positionsOf(area.polygon).map(String));
-  const idsByPoint = new Map<string, string[]>();
-  for (const area of areas) {
-    for (const key of keysOf(area)) idsByPoint.set(key, [...(idsByPoint.get(key) ?? []), area.id]);
-  }
-  return (area) => {
-    const touches = [...keysOf(area)]
-      .flatMap((key) => idsByPoint.get(key) ?? [])
-      .filter((id) => id !== area.id);
-    return [...new Set(touches)].filter((id) => touches.indexOf(id) !== touches.lastIndexOf(id));
-  };
+function describeLevels(
+  features: readonly SourceFeature[],
+  city: CityBounds,
+  profile: CityProfile
+): string {
+  const boundaries = features.filter(
+    ({ id, tags }) => isBoundary(tags) && id !== profile.boundaryId
+  );
+  const levels = [...new Set(boundaries.map(({ tags }) => Number(tags.admin_level) || 0))];
+  const lines = levels
+    .sort((a, b) => a - b)
+    .flatMap((level) => {
+      const atLevel = boundaries.filter(({ tags }) => Number(tags.admin_level) === level);
+      const names = divisionsIn(atLevel, city, profile).map((division) => division.name);
+      const examples = names.slice(0, 3).join(', ');
+      return names.length > 0
+        ? `  admin_level ${level}: ${countOf(names.length, 'area')}, such as ${examples}`
+        : [];
+    });
+  return lines.length > 0
+    ? ['Candidates for wardAdminLevel in profile.json:', ...lines].join('\n')
+    : 'They hold no boundaries inside the city at any level. Add a file that has its wards.';
 }
 
+/** In number order, or by name where wards have no numbers. */
 export function readWards(
   features: readonly SourceFeature[],
-  bounds: CityBounds,
-  profile: CityProfile,
-  landmarks: { readonly localities: readonly Locality[]; readonly mainStreets: readonly Locality[] }
+  city: CityBounds,
+  localities: readonly Locality[],
+  profile: CityProfile
 ): Ward[] {
-  const areas = areasOfLevel(features, bounds, profile);
-  const neighbourIdsOf = neighboursOf(areas);
-  const areaAt = createWardFinder(areas);
-  const [localitiesIn, streetsIn] = [landmarks.localities, landmarks.mainStreets].map((things) => {
-    const homes = things.map((thing) => areaAt(pointOf(thing)));
-    return (area: Area): Named[] => things.filter((_, index) => homes[index] === area);
-  });
+  const boundaries = features.filter(({ tags }) => isWard(tags, profile));
+  const found = divisionsIn(boundaries, city, profile);
+  if (found.length === 0) {
+    const fault = `The sources hold no wards at admin_level ${profile.wardAdminLevel} inside the city.`;
+    throw new Error(`${fault}\n${describeLevels(features, city, profile)}`);
+  }
 
-  return areas
-    .map((area): Ward => {
-      const { id, tags, polygon, labelPoint } = area;
-      const names = namesOf(tags, profile.languages);
-      // A ward's other name is often the village that it was, which is how people still know it.
-      const formerNames = otherNamesOf(tags, [], names)
-        .filter((name) => !name.match(NUMBER))
-        .map((name) => ({ name, localName: null }));
-      const localities = distinctNames([...localitiesIn(area), ...formerNames]);
-      return {
-        id,
-        ...names,
-        number: wardNumber(tags, names.name),
-        polygon,
-        labelPoint,
-        localities: localities.length > 0 ? localities : distinctNames(streetsIn(area)).slice(0, 4),
-        neighbourIds: neighbourIdsOf(area),
-      };
+  const wards = found.sort(
+    (a, b) => (a.number ?? Infinity) - (b.number ?? Infinity) || a.name.localeCompare(b.name, 'en')
+  );
+  const neighbours = findNeighbours(wards.map((ward) => ward.polygon));
+  const subtitles = wardSubtitles(wards, localities, features, profile.languages);
+  return wards.map((ward, i) => ({
+    ...ward,
+    localities: subtitles[i],
+    neighbourIds: neighbours[i].map((other) => wards[other].id),
+  }));
+}
+
+/** Wards of this city whose outline has a gap, so that their places are left unassigned. */
+export function findOpenWards(
+  features: readonly SourceFeature[],
+  city: CityBounds,
+  profile: CityProfile
+): string[] {
+  const cityOutline = new Set(pointsOf(city.polygon).map(String));
+  return features
+    .filter(({ id, tags }) => isWard(tags, profile) && id.startsWith('relation/'))
+    .filter(({ shapes }) => shapes[0].type === 'LineString')
+    .filter(({ shapes }) => {
+      // A neighbour's ward, cut off by the extract's edge, runs along the city's own outline.
+      const own = shapes.flatMap(pointsOf).filter((point) => !cityOutline.has(String(point)));
+      return own.filter((point) => inPolygon(point, city.polygon)).length > own.length / 2;
     })
-    .sort(
-      (a, b) => (a.number ?? Infinity) - (b.number ?? Infinity) || a.name.localeCompare(b.name)
-    );
+    .map(({ id, tags }) => `${readNames(tags, profile.languages).name} (${id})`);
 }

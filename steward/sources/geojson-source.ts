@@ -1,115 +1,113 @@
-import { readFile } from 'node:fs/promises';
+import type { Feature, Geometry, Position } from 'geojson';
 
-import type { StreetWay } from '@modules/city/extract';
-import { inBBox } from '@modules/city/geometry';
-import type { BBox, LonLat, Tags } from '@modules/city/model';
-import { parseJson } from '@modules/city/parse-json';
-import { isStreet, isStreetNode } from '@modules/routing/build-graph';
-import type { Feature, Position } from 'geojson';
-import * as v from 'valibot';
+import type { LonLat, Tags } from '@modules/city/model';
 
-import { kindFor } from '../build/kind-for';
-import { positionsOf } from '../build/shapes';
-import { idOf, shapesOf, tagsOf } from './geojson-feature';
+import { readId, readTags } from './geojson-dialects';
+import { scanGeojson } from './geojson-file';
+import { isRing, roundPoint, wayShape } from './shapes';
 import {
-  isAdministrative,
-  type SourceContent,
-  type SourceFeature,
-  type SourceReader,
+  type BoundarySearch,
+  type FeatureRequest,
+  isBoundary,
+  type Shape,
+  type Source,
+  SourceError,
+  type Tagged,
 } from './source';
 
-/** JSON is read whole. A country belongs in an `.osm.pbf`, which is streamed. */
-const MAX_GEOJSON_BYTES = 300_000_000;
-
-const collection = v.object({
-  type: v.literal('FeatureCollection'),
-  timestamp: v.optional(v.string()),
-  features: v.array(
-    v.custom<Feature>((feature) => typeof feature === 'object' && feature !== null)
-  ),
-});
-
-function isLonLat([lon, lat]: Position): boolean {
-  return (
-    Number.isFinite(lon) && Number.isFinite(lat) && Math.abs(lon) <= 180 && Math.abs(lat) <= 90
-  );
+function readPoint(position: Position): LonLat {
+  const [lon, lat] = position;
+  if (![lon, lat].every(Number.isFinite) || Math.abs(lon) > 180 || Math.abs(lat) > 90) {
+    const found = JSON.stringify(position).slice(0, 60);
+    throw new RangeError(`${found} is not a longitude and a latitude. Export as EPSG:4326`);
+  }
+  return roundPoint(position);
 }
 
-function readFeature(feature: Feature, index: number, path: string): SourceFeature[] {
-  const shapes = shapesOf(feature.geometry);
-  if (shapes.length === 0) return [];
-  if (!shapes.flatMap(positionsOf).every(isLonLat)) {
-    throw new Error(
-      `feature ${index + 1} is not in longitude and latitude. Export it in EPSG:4326 (WGS 84).`
-    );
-  }
-  const tags = tagsOf(feature);
-  const id = idOf(feature, tags);
-  if (!id && kindFor(tags)) {
-    throw new Error(
-      `its places have no OSM ids, which edits and corrections need (first: feature ${index + 1}). ` +
-        'Export with "osmium export -a type,id" or from Overpass Turbo, or keep the osm_id or full_id field in QGIS.'
-    );
-  }
-  return shapes.map((geometry) => ({ id: id ?? `${path}#${index}`, tags, geometry }));
+function readArea(polygons: Position[][][], tags: Tags, isWay: boolean): Shape[] {
+  const coordinates = polygons
+    .filter((rings) => rings.length > 0)
+    .map((rings) => rings.map((ring) => ring.map(readPoint)));
+  const rings = coordinates.flat();
+  if (!rings.every(isRing)) throw new RangeError('a ring of its polygon does not close');
+  if (rings.length === 0) return [];
+  if (isWay && rings.length === 1) return [wayShape(rings[0], tags)];
+  return [{ type: 'MultiPolygon', coordinates }];
 }
 
-function within(
-  features: readonly SourceFeature[],
-  box: BBox,
-  isWanted: (tags: Tags) => boolean
-): SourceContent {
-  // GeoJSON has no node ids, so streets meet where they share a position.
-  const nodeIds = new Map<string, number>();
-  const nodeIdOf = ([lon, lat]: Position): number => {
-    const key = `${lon} ${lat}`;
-    const id = nodeIds.get(key) ?? nodeIds.size;
-    nodeIds.set(key, id);
-    return id;
-  };
+function readShapes(geometry: Geometry | null, tags: Tags, isWay: boolean): Shape[] {
+  const read = (part: Geometry): Shape[] => readShapes(part, tags, isWay);
+  switch (geometry?.type) {
+    case undefined:
+      return [];
+    case 'Point':
+      return [{ type: 'Point', coordinates: readPoint(geometry.coordinates) }];
+    case 'MultiPoint':
+      return geometry.coordinates.flatMap((coordinates) => read({ type: 'Point', coordinates }));
+    case 'LineString': {
+      const points = geometry.coordinates.map(readPoint);
+      return points.length > 1 ? [wayShape(points, tags)] : [];
+    }
+    case 'MultiLineString':
+      return geometry.coordinates.flatMap((line) =>
+        read({ type: 'LineString', coordinates: line })
+      );
+    case 'Polygon':
+      return readArea([geometry.coordinates], tags, isWay);
+    case 'MultiPolygon':
+      return readArea(geometry.coordinates, tags, isWay);
+    case 'GeometryCollection':
+      return geometry.geometries.flatMap(read);
+    default:
+      throw new RangeError(`"${(geometry as Geometry).type}" is not a type of geometry`);
+  }
+}
 
-  const inside = features.filter(({ geometry }) =>
-    positionsOf(geometry).some((point) => inBBox(point, box))
-  );
-  const ways: StreetWay[] = [];
-  const nodeTags = new Map<number, Tags>();
-  for (const { tags, geometry } of inside) {
-    if (geometry.type === 'Point' && isStreetNode(tags))
-      nodeTags.set(nodeIdOf(geometry.coordinates), tags);
-    if (geometry.type !== 'LineString' || !isStreet(tags)) continue;
-    ways.push({
-      id: ways.length,
-      tags,
-      nodeIds: geometry.coordinates.map(nodeIdOf),
-      points: geometry.coordinates as LonLat[],
+export async function openGeojsonSource(path: string, boundaryId: string): Promise<Source> {
+  function shapesOf(feature: Feature, { id, tags }: Tagged, number: number): Shape[] {
+    try {
+      return readShapes(feature.geometry, tags, !id.startsWith('relation/'));
+    } catch (cause) {
+      const fault = cause instanceof RangeError ? cause.message : 'its coordinates are malformed';
+      throw new SourceError(path, `has a bad shape in feature ${number}: ${fault}.`, { cause });
+    }
+  }
+
+  async function readFeatures({ wants, needsId, onFeature }: FeatureRequest): Promise<void> {
+    await scanGeojson(path, 'features', (feature, number) => {
+      const tags = readTags(feature);
+      const ownId = readId(feature, tags);
+      if (!ownId && needsId(tags)) throw new SourceError(path, describeMissingId(tags, number));
+      const id = ownId ?? `${path}#${number}`;
+      onFeature({ id, tags, shapes: wants(tags) ? shapesOf(feature, { id, tags }, number) : [] });
     });
   }
-  return {
-    features: inside.filter(({ tags }) => isWanted(tags)),
-    streets: { ways, nodeTags, restrictions: [] },
-  };
+
+  const candidates: Tagged[] = [];
+  let polygon: BoundarySearch['polygon'] = null;
+  const { timestamp } = await scanGeojson(path, 'checking', (feature, number) => {
+    const tags = readTags(feature);
+    const id = readId(feature, tags);
+    if (id && (id === boundaryId || (isBoundary(tags) && tags.name))) candidates.push({ id, tags });
+    if (id !== boundaryId) return;
+    const shapes = shapesOf(feature, { id, tags }, number);
+    polygon = shapes.find((shape) => shape.type === 'MultiPolygon') ?? polygon;
+  });
+
+  const ownDate = timestamp ? new Date(timestamp) : null;
+  if (ownDate && (!/^\d{4}-\d\d-\d\d/.test(String(timestamp)) || Number.isNaN(ownDate.getTime()))) {
+    throw new SourceError(path, `has the timestamp "${timestamp}". Write it like 2024-06-17.`);
+  }
+  return { path, ownDate, findBoundary: async () => ({ polygon, candidates }), readFeatures };
 }
 
-export async function openGeoJson(path: string, bytes: number): Promise<SourceReader> {
-  if (bytes > MAX_GEOJSON_BYTES)
-    throw new Error(
-      `it is over the limit of ${MAX_GEOJSON_BYTES / 1e6} MB. Use an .osm.pbf for a large area.`
-    );
-  const file = parseJson(collection, await readFile(path, 'utf8'), 'its GeoJSON');
-  const features = file.features.flatMap((feature, index) => readFeature(feature, index, path));
-  const ownDate = file.timestamp ? new Date(file.timestamp) : null;
-  if (ownDate && Number.isNaN(ownDate.getTime()))
-    throw new Error(`its timestamp, "${file.timestamp}", is no date.`);
-
-  return {
-    ownDate,
-    areas: features.filter(
-      ({ tags, geometry }) => isAdministrative(tags) && geometry.type === 'MultiPolygon'
-    ),
-    async readArea(id) {
-      const geometry = features.find((feature) => feature.id === id)?.geometry;
-      return geometry?.type === 'MultiPolygon' ? geometry : null;
-    },
-    readWithin: async (box, isWanted) => within(features, box, isWanted),
-  };
+function describeMissingId(tags: Tags, number: number): string {
+  return [
+    `has no OSM id on feature ${number}${tags.name ? ` (${tags.name})` : ''}.`,
+    'Corrections and edits find their place by its id. Export the file with ids:',
+    '  osmium:          osmium export -a type,id city.osm.pbf -o city.geojson',
+    '  Overpass Turbo:  Export, then GeoJSON',
+    '  QGIS:            keep the field @id, full_id, or osm_id with osm_type',
+    'For a place that is not in OSM, give it an id of your own, such as "local/1".',
+  ].join('\n');
 }

@@ -1,56 +1,65 @@
-import { createReadStream, existsSync } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
+import { createReadStream, statSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 
-import { openGeoJson } from './geojson-source';
-import { openPbf } from './pbf-source';
-import type { SourceReader } from './source';
+import { openGeojsonSource } from './geojson-source';
+import { openPbfSource } from './pbf-source';
+import { type Source, SourceError } from './source';
 
-export interface Source extends SourceReader {
-  readonly file: string;
-  /** The date that the file states, else the day that it was last changed. */
+export interface DatedSource extends Source {
+  /** Its own date, else the file's. */
   readonly date: Date;
 }
 
-const SOURCE_FILE = /^[^.].*\.(pbf|geojson)$/i;
+const FORMATS = [
+  { name: 'an OSM PBF file', ending: /\.pbf$/i, start: /^.{6}OSMHeader/s, open: openPbfSource },
+  { name: 'GeoJSON', ending: /\.geojson$/i, start: /^\s*\{/, open: openGeojsonSource },
+];
 
-function blame<T>(path: string, work: Promise<T>): Promise<T> {
-  return work.catch((cause: Error) => {
-    throw new Error(`${path} cannot be read: ${cause.message}`, { cause });
-  });
+/** What a download that went wrong tends to hold. */
+const MISTAKES = [
+  { name: 'a web page', start: /^\s*<(!doctype )?html/i },
+  { name: 'XML', start: /^\s*</ },
+  { name: 'a compressed archive', start: /^(PK|BZh|\x1f)/ },
+  { name: 'a GeoJSON sequence', start: /^\x1e/ },
+  { name: 'UTF-16 text, where UTF-8 is needed', start: /^.{0,3}\{\0/s },
+];
+
+function formatOf(file: string): (typeof FORMATS)[number] | undefined {
+  return FORMATS.find(({ ending }) => ending.test(file));
 }
 
-async function openSource(dir: string, file: string): Promise<Source> {
-  const path = join(dir, file);
-  const { size, mtime } = await stat(path);
-  if (size === 0) throw new Error('it is empty.');
-  const isPbf = /\.pbf$/i.test(file);
-  if (isPbf && !(await buffer(createReadStream(path, { end: 31 }))).includes('OSMHeader')) {
-    throw new Error('it is not an OpenStreetMap PBF file, though its name says so.');
+async function checkStart(path: string): Promise<void> {
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
+    throw new SourceError(path, 'is missing, or is not a file.');
   }
-  const reader = await (isPbf ? openPbf : openGeoJson)(path, size);
-  return {
-    ...reader,
-    file,
-    date: reader.ownDate ?? mtime,
-    readArea: (id) => blame(path, reader.readArea(id)),
-    readWithin: (box, isWanted) => blame(path, reader.readWithin(box, isWanted)),
-  };
+  const head = await text(createReadStream(path, { end: 1023 }));
+  if (head.trim() === '') throw new SourceError(path, 'is empty. Download or export it again.');
+  const format = formatOf(path)!;
+  const found = [...MISTAKES, ...FORMATS].find(({ start }) => start.test(head));
+  if (found === format) return;
+  throw new SourceError(path, `is not ${format.name}${found ? `: it is ${found.name}` : ''}.`);
 }
 
-/** Every source file in a folder, the oldest first. */
-export async function openSources(dir: string): Promise<Source[]> {
-  if (!existsSync(dir))
-    throw new Error(
-      `${dir} does not exist. Put an extract there, or name its folder with --sources.`
-    );
-  if (!(await stat(dir)).isDirectory())
-    throw new Error(`${dir} is a file. Give --sources the folder that holds it.`);
-  const files = (await readdir(dir)).filter((file) => SOURCE_FILE.test(file)).sort();
-  if (files.length === 0) throw new Error(`${dir} holds no .osm.pbf or .geojson file.`);
+/** Oldest first, so that what is read later replaces what was read before. */
+export async function openSources(dir: string, boundaryId: string): Promise<DatedSource[]> {
+  const stats = statSync(dir, { throwIfNoEntry: false });
+  const advice = 'Put an extract in a folder, and name the folder with --sources.';
+  if (!stats?.isDirectory()) {
+    throw new SourceError(dir, `${stats ? 'is not a folder' : 'does not exist'}. ${advice}`);
+  }
+  const files = (await readdir(dir)).filter((file) => !file.startsWith('.') && formatOf(file));
+  if (files.length === 0) {
+    throw new SourceError(dir, `holds no .osm.pbf or .geojson file. ${advice}`);
+  }
 
-  const sources: Source[] = [];
-  for (const file of files) sources.push(await blame(join(dir, file), openSource(dir, file)));
+  const paths = files.sort().map((file) => join(dir, file));
+  for (const path of paths) await checkStart(path);
+  const sources: DatedSource[] = [];
+  for (const path of paths) {
+    const source = await formatOf(path)!.open(path, boundaryId);
+    sources.push({ ...source, date: source.ownDate ?? statSync(path).mtime });
+  }
   return sources.sort((a, b) => a.date.getTime() - b.date.getTime());
 }

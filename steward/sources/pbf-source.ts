@@ -1,128 +1,134 @@
-import type { StreetWay } from '@modules/city/extract';
+import type { TurnRestriction } from '@modules/city/extract';
 import { inBBox } from '@modules/city/geometry';
-import type { BBox, LonLat, Tags } from '@modules/city/model';
-import { isStreet, isStreetNode } from '@modules/routing/build-graph';
+import type { LonLat, Tags } from '@modules/city/model';
 
-import { createPbfScanner, type OsmRelation, type OsmWay, type PbfScanner } from './pbf-scanner';
+import { OsmGeometry, type Stretch } from './osm-geometry';
+import { openPbfFile, type OsmRelation, type PbfFile } from './pbf-file';
+import { wayShape } from './shapes';
 import {
-  memberIds,
-  relationGeometry,
-  streetStretches,
-  turnRestrictions,
-  wayGeometry,
-} from './pbf-shapes';
-import {
-  isAdministrative,
-  type SourceContent,
+  type BoundarySearch,
+  type FeatureRequest,
+  isBoundary,
+  type Shape,
+  type Source,
   type SourceFeature,
-  type SourceReader,
+  type Tagged,
 } from './source';
 
-// A country's file is read in several passes, each of which keeps only what the city needs.
+type Members = OsmRelation['members'];
 
-function isAreaRelation({ tags }: OsmRelation): boolean {
-  return tags?.type === 'multipolygon' || tags?.type === 'boundary';
+function waysIn(members: Members): Members {
+  return members.filter((member) => member.type === 'way');
 }
 
-/** Adds the points of these ways that are not in `points` yet. */
-async function completePoints(
-  file: PbfScanner,
-  ways: Iterable<OsmWay>,
-  points: Map<number, LonLat>
-): Promise<void> {
-  const missing = new Set<number>();
-  for (const { refs } of ways) {
-    for (const id of refs) if (!points.has(id)) missing.add(id);
-  }
-  if (missing.size === 0) return;
-  await file.scan('node', ({ id, lon, lat }) => {
-    if (missing.has(id)) points.set(id, [lon, lat]);
-  });
+function refsOf(members: Members): number[] {
+  return members.map((member) => member.ref);
 }
 
-async function readMemberWays(
-  file: PbfScanner,
-  relations: readonly OsmRelation[]
-): Promise<Map<number, OsmWay>> {
-  const ids = new Set(relations.flatMap((relation) => memberIds(relation, 'way')));
-  const ways = new Map<number, OsmWay>();
-  await file.scan('way', (way) => {
-    if (ids.has(way.id)) ways.set(way.id, way);
+async function findBoundary(file: PbfFile, boundaryId: string): Promise<BoundarySearch> {
+  const candidates: Tagged[] = [];
+  let outline: Members = [];
+  await file.scan('relation', ({ id: number, tags = {}, members }) => {
+    const id = `relation/${number}`;
+    if (id === boundaryId) outline = waysIn(members);
+    if (id === boundaryId || (isBoundary(tags) && tags.name)) candidates.push({ id, tags });
   });
-  return ways;
+  const [type, number] = boundaryId.split('/');
+  await file.pick('way', type === 'way' ? [Number(number)] : [], ({ id, tags = {} }) => {
+    outline = [{ type: 'way', ref: id, role: 'outer' }];
+    candidates.push({ id: boundaryId, tags });
+  });
+
+  const geometry = new OsmGeometry();
+  await geometry.complete(file, refsOf(outline));
+  return { polygon: geometry.areaOf(outline), candidates };
 }
 
-async function readWithin(
-  file: PbfScanner,
-  box: BBox,
-  isWanted: (tags: Tags) => boolean
-): Promise<SourceContent> {
-  const features: SourceFeature[] = [];
-  const add = (id: string, tags: Tags = {}, geometry: SourceFeature['geometry'] | null): void => {
-    if (geometry) features.push({ id, tags, geometry });
-  };
-
-  const points = new Map<number, LonLat>();
-  const nodeTags = new Map<number, Tags>();
-  await file.scan('node', ({ id, lon, lat, tags }) => {
-    const point: LonLat = [lon, lat];
-    if (!inBBox(point, box)) return;
-    points.set(id, point);
-    if (tags && isStreetNode(tags)) nodeTags.set(id, tags);
-    if (tags && isWanted(tags)) add(`node/${id}`, tags, { type: 'Point', coordinates: point });
-  });
-
-  const streets: StreetWay[] = [];
-  const wayIdsInBox = new Set<number>();
-  const waysOverTheEdge: OsmWay[] = [];
-  const isKnown = (id: number): boolean => points.has(id);
-  await file.scan('way', (way) => {
-    if (!way.refs.some(isKnown)) return;
-    wayIdsInBox.add(way.id);
-    if (way.tags && isStreet(way.tags)) streets.push(...streetStretches(way, points));
-    if (!way.tags || !isWanted(way.tags)) return;
-    if (way.refs.every(isKnown)) add(`way/${way.id}`, way.tags, wayGeometry(way, points));
-    else waysOverTheEdge.push(way);
-  });
-
-  const relations: OsmRelation[] = [];
-  await file.scan('relation', (relation) => {
-    if (memberIds(relation, 'way').some((id) => wayIdsInBox.has(id))) relations.push(relation);
-  });
-  const areas = relations.filter(
-    (relation) => isAreaRelation(relation) && isWanted(relation.tags ?? {})
-  );
-  const members = await readMemberWays(file, areas);
-  await completePoints(file, [...waysOverTheEdge, ...members.values()], points);
-  for (const way of waysOverTheEdge) add(`way/${way.id}`, way.tags, wayGeometry(way, points));
-  for (const area of areas)
-    add(`relation/${area.id}`, area.tags, relationGeometry(area, members, points));
-
-  const restrictions = relations
-    .filter(({ tags }) => tags?.type === 'restriction')
-    .flatMap(turnRestrictions);
-  return { features, streets: { ways: streets, nodeTags, restrictions } };
+function readRestriction(tags: Tags, members: Members): TurnRestriction | undefined {
+  const refs = (role: string, type: string): number[] =>
+    refsOf(members.filter((member) => member.role === role && member.type === type));
+  const [[fromWayId], [toWayId]] = [refs('from', 'way'), refs('to', 'way')];
+  const [viaNodeId = null] = refs('via', 'node');
+  const viaWayIds = refs('via', 'way');
+  const isWhole = fromWayId && toWayId && (viaNodeId !== null || viaWayIds.length > 0);
+  return isWhole ? { tags, fromWayId, viaNodeId, viaWayIds, toWayId } : undefined;
 }
 
-export async function openPbf(path: string, bytes: number): Promise<SourceReader> {
-  const file = createPbfScanner(path, bytes);
-  const relations = new Map<string, OsmRelation>();
-  await file.scan('relation', (relation) => {
-    if (relation.tags && isAdministrative(relation.tags))
-      relations.set(`relation/${relation.id}`, relation);
-  });
-
+function wayFeature(id: number, tags: Tags, stretches: readonly Stretch[]): SourceFeature {
   return {
-    ownDate: file.date(),
-    areas: Array.from(relations, ([id, { tags = {} }]) => ({ id, tags })),
-    async readArea(id) {
-      const relation = relations.get(id);
-      if (!relation) return null;
-      const ways = await readMemberWays(file, [relation]);
-      const points = new Map<number, LonLat>();
-      await completePoints(file, ways.values(), points);
-      return relationGeometry(relation, ways, points);
-    },
-    readWithin: (box, isWanted) => readWithin(file, box, isWanted),
+    id: `way/${id}`,
+    tags,
+    shapes: stretches.map(({ points }) => wayShape(points, tags)),
+    nodeIds: stretches.map(({ refs }) => refs),
+  };
+}
+
+/** A boundary that does not close comes as lines, so that the report can tell whose it is. */
+function relationShapes(geometry: OsmGeometry, tags: Tags, outline: Members): Shape[] {
+  const area = geometry.areaOf(outline);
+  if (area) return [area];
+  if (!isBoundary(tags)) return [];
+  return outline
+    .flatMap((member) => geometry.stretchesOf(member.ref))
+    .map(({ points }) => ({ type: 'LineString', coordinates: points }));
+}
+
+/** Keeps the nodes in the area, the ways that use those, and the relations that use the ways. */
+async function readFeatures(file: PbfFile, request: FeatureRequest): Promise<void> {
+  const { area, wants, onFeature } = request;
+  const geometry = new OsmGeometry();
+
+  await file.scan('node', ({ id, lon, lat, tags }) => {
+    const coordinates: LonLat = [lon, lat];
+    if (!inBBox(coordinates, area)) return;
+    geometry.nodes.add(id, lon, lat);
+    if (!tags) return;
+    onFeature({
+      id: `node/${id}`,
+      tags,
+      shapes: [{ type: 'Point', coordinates }],
+      nodeIds: [[id]],
+    });
+  });
+
+  const leavingWays = new Map<number, Tags>();
+  await file.scan('way', ({ id, refs, tags }) => {
+    if (refs.length < 2 || !refs.some((ref) => geometry.nodes.get(ref))) return;
+    geometry.wayRefs.set(id, refs);
+    if (!tags) return;
+    const points = geometry.lineOf(refs);
+    if (!points && wants(tags)) leavingWays.set(id, tags);
+    else onFeature(wayFeature(id, tags, points ? [{ refs, points }] : []));
+  });
+
+  const areas: (Tagged & { outline: Members })[] = [];
+  await file.scan('relation', ({ id: number, members, tags = {} }) => {
+    const [id, outline] = [`relation/${number}`, waysIn(members)];
+    if (!outline.some((member) => geometry.wayRefs.has(member.ref))) return;
+    const isArea = tags.type === 'multipolygon' || tags.type === 'boundary' || isBoundary(tags);
+    const isTurn = tags.type?.startsWith('restriction');
+    if (isArea && wants(tags)) areas.push({ id, tags, outline });
+    else if (isTurn)
+      onFeature({ id, tags, shapes: [], restriction: readRestriction(tags, members) });
+    else onFeature({ id, tags, shapes: [] });
+  });
+
+  await geometry.complete(file, [
+    ...leavingWays.keys(),
+    ...areas.flatMap(({ outline }) => refsOf(outline)),
+  ]);
+  for (const [id, tags] of leavingWays) onFeature(wayFeature(id, tags, geometry.stretchesOf(id)));
+  for (const { id, tags, outline } of areas) {
+    onFeature({ id, tags, shapes: relationShapes(geometry, tags, outline) });
+  }
+}
+
+export async function openPbfSource(path: string, boundaryId: string): Promise<Source> {
+  const file = await openPbfFile(path);
+  return {
+    path,
+    ownDate: file.ownDate,
+    findBoundary: () => findBoundary(file, boundaryId),
+    readFeatures: (request) => readFeatures(file, request),
   };
 }

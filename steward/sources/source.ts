@@ -1,34 +1,57 @@
-import type { MapFeature, StreetNetwork } from '@modules/city/extract';
-import type { BBox, Tags } from '@modules/city/model';
 import type { MultiPolygon } from 'geojson';
 
-export interface SourceFeature extends MapFeature {
-  /** OSM type and id, such as `way/123`. */
-  readonly id: string;
-}
+import type { MapFeature, TurnRestriction } from '@modules/city/extract';
+import type { BBox, Tags } from '@modules/city/model';
 
-/** An administrative area, as a candidate for the city's boundary. */
-export interface AreaListing {
+export type Shape = MapFeature['geometry'];
+
+export interface Tagged {
+  /** OSM type and id, such as `way/123`. */
   readonly id: string;
   readonly tags: Tags;
 }
 
-export interface SourceContent {
-  readonly features: readonly SourceFeature[];
-  readonly streets: StreetNetwork;
+/** One map object, the same whichever kind of file it came from. */
+export interface SourceFeature extends Tagged {
+  /** Several when the edge of an extract cuts a line into pieces. */
+  readonly shapes: readonly Shape[];
+  /** For each shape, the id of each of its points. GeoJSON has none. */
+  readonly nodeIds?: readonly (readonly number[])[];
+  readonly restriction?: TurnRestriction;
 }
 
-/** One `.osm.pbf` or GeoJSON file. */
-export interface SourceReader {
-  /** The date that the file states. */
+export interface BoundarySearch {
+  /** Null when the file lacks the boundary, or some of its outline. */
+  readonly polygon: MultiPolygon | null;
+  /** The boundary that was asked for, and every other that has a name. */
+  readonly candidates: readonly Tagged[];
+}
+
+export interface FeatureRequest {
+  readonly area: BBox;
+  /** Whether an object is worth giving a shape. The others may arrive with none. */
+  readonly wants: (tags: Tags) => boolean;
+  /** Whether an object is of no use without a lasting id. */
+  readonly needsId: (tags: Tags) => boolean;
+  /** Called for at least every tagged object that touches the area. */
+  readonly onFeature: (feature: SourceFeature) => void;
+}
+
+/** A file that may hold a whole country, so it is streamed anew for each question. */
+export interface Source {
+  readonly path: string;
+  /** The date that the file gives for its data, if it gives one. */
   readonly ownDate: Date | null;
-  readonly areas: readonly AreaListing[];
-  /** The shape of one of `areas`. Null when the file holds only a part of it. */
-  readArea(id: string): Promise<MultiPolygon | null>;
-  /** The streets in the box, and whatever else touches it and is wanted. */
-  readWithin(box: BBox, isWanted: (tags: Tags) => boolean): Promise<SourceContent>;
+  findBoundary(): Promise<BoundarySearch>;
+  readFeatures(request: FeatureRequest): Promise<void>;
 }
 
-export function isAdministrative(tags: Tags): boolean {
+export function isBoundary(tags: Tags): boolean {
   return tags.boundary === 'administrative';
+}
+
+export class SourceError extends Error {
+  constructor(path: string, fault: string, options?: ErrorOptions) {
+    super(`${path} ${fault}`, options);
+  }
 }
