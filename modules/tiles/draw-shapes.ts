@@ -16,23 +16,35 @@ import {
 /** Points closer together than this add nothing that shows. */
 const MIN_STEP = 0.4;
 const TUNNEL_DASH = [4, 3];
+/** Half the widest line: a shape this many points outside a tile may still show in it. */
+export const BLEED = 12;
+const FAR_EDGE = TILE_POINTS + BLEED;
+
+/** One bit for each side of the tile that a point lies beyond. */
+function sidesBeyond(x: number, y: number): number {
+  return (x < -BLEED ? 1 : x > FAR_EDGE ? 2 : 0) | (y < -BLEED ? 4 : y > FAR_EDGE ? 8 : 0);
+}
 
 /** Draws a tile's terrain and roads on a context that is scaled to points. */
 export function drawShapes(context: SKRSContext2D, shapes: readonly Shape[], tile: Tile): void {
   const scale = pointsPerUnit(tile.z);
+  const [left, top] = [tile.x * TILE_POINTS, tile.y * TILE_POINTS];
 
-  function trace({ parts }: Shape): void {
+  function trace({ parts }: Shape, whole = false): void {
     context.beginPath();
     for (const part of parts) {
-      let [lastX, lastY] = [Infinity, Infinity];
-      for (let i = 0; i < part.length; i += 2) {
-        const x = part[i] * scale - tile.x * TILE_POINTS;
-        const y = part[i + 1] * scale - tile.y * TILE_POINTS;
-        if (i < part.length - 2 && Math.abs(x - lastX) + Math.abs(y - lastY) < MIN_STEP) continue;
-        if (i === 0) context.moveTo(x, y);
-        else context.lineTo(x, y);
-        lastX = x;
-        lastY = y;
+      let lastX = part[0] * scale - left;
+      let lastY = part[1] * scale - top;
+      context.moveTo(lastX, lastY);
+      for (let i = 2; i < part.length; i += 2) {
+        const x = part[i] * scale - left;
+        const y = part[i + 1] * scale - top;
+        if (i < part.length - 2) {
+          const nextSides = sidesBeyond(part[i + 2] * scale - left, part[i + 3] * scale - top);
+          const isUnseen = !whole && sidesBeyond(lastX, lastY) & sidesBeyond(x, y) & nextSides;
+          if (isUnseen || Math.abs(x - lastX) + Math.abs(y - lastY) < MIN_STEP) continue;
+        }
+        context.lineTo((lastX = x), (lastY = y));
       }
     }
   }
@@ -53,7 +65,8 @@ export function drawShapes(context: SKRSContext2D, shapes: readonly Shape[], til
     context.lineCap = style.dash || style.layer === 'runway' ? 'butt' : 'round';
     context.setLineDash(style.dash ?? []);
     for (const line of from.filter(({ layer }) => layer === style.layer)) {
-      trace(line);
+      // Dashes meet across tiles only when each tile measures the whole line.
+      trace(line, Boolean(style.dash));
       context.stroke();
     }
   }

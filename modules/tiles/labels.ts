@@ -14,9 +14,14 @@ const REPEAT_DISTANCE = 280;
 /** Anything longer is a description that was typed into the name. */
 const MAX_WIDTH = 240;
 
-export type Label = Spot & Lettering;
+export interface Label extends Spot {
+  readonly lettering: Lettering;
+}
 
-function cellsUnder({ x, y, angle, width, height }: Label, clearance: number): number[] {
+function cellsUnder(
+  { x, y, angle, lettering: { width, height } }: Label,
+  clearance: number
+): number[] {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const [halfWidth, halfHeight] = [width / 2 + clearance, height / 2 + clearance];
   const cells: number[] = [];
@@ -59,7 +64,7 @@ function candidates(shapes: readonly Shape[], style: LabelStyle, z: number): Lab
   return names.flatMap((_, dropped) => {
     const lettering = letter(names.slice(0, names.length - dropped), style, z);
     if (lettering.width === 0 || lettering.width > MAX_WIDTH) return [];
-    return spotsFor(lettering.width).map((spot) => ({ ...spot, ...lettering }));
+    return spotsFor(lettering.width).map(({ x, y, angle }) => ({ x, y, angle, lettering }));
   });
 }
 

@@ -8,7 +8,7 @@ import { drawInOrder, openTileSource, type TileSource, writeWhole } from './tile
 /** Leaves room under 8 MB for the pack's own index. */
 const MAX_TILE_BYTES = 7_500_000;
 /** Each one is a file to write at first launch. */
-const MAX_TILES = 600;
+const MAX_TILES = 400;
 /** The lowest zoom that shows every street and names the main ones. */
 const STREETS_ZOOM = 14;
 const SAMPLE_SIZE = 100;

@@ -1,7 +1,15 @@
-import { encode } from 'fast-png';
+import { crc32, deflateSync } from 'node:zlib';
+
+import type { ImageData } from '@napi-rs/canvas';
 
 import { TILE_PIXELS } from '../city/tile-grid';
 import { type Color, COLORS } from './style';
+
+const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
+const BIT_DEPTH = 8;
+const INDEXED_COLOR = 3;
+/** Each row starts with its filter, which stays 0 for none. */
+const ROW_BYTES = TILE_PIXELS + 1;
 
 /** Edges that need shades between their two colours to look smooth, and how many. */
 const BLENDS: readonly [Color, Color, number][] = [
@@ -40,22 +48,43 @@ function nearestIndex(red: number, green: number, blue: number): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-function encodeIndexed(data: Uint8Array): Uint8Array {
-  const size = { width: TILE_PIXELS, height: TILE_PIXELS };
-  return encode({ ...size, data, channels: 1, palette: PALETTE }, { zlib: { level: 7 } });
+function chunk(type: string, data: Uint8Array): Buffer {
+  const bytes = Buffer.alloc(data.length + 12);
+  bytes.writeUInt32BE(data.length);
+  bytes.write(type, 4);
+  bytes.set(data, 8);
+  bytes.writeUInt32BE(crc32(bytes.subarray(4, -4)), bytes.length - 4);
+  return bytes;
 }
 
-export function encodeTile(rgba: Uint8ClampedArray): Uint8Array {
-  const indices = new Uint8Array(TILE_PIXELS ** 2);
-  for (let i = 0, at = 0; i < indices.length; i++, at += 4) {
-    const rgb = (rgba[at] << 16) | (rgba[at + 1] << 8) | rgba[at + 2];
-    nearestByRgb[rgb] ||= nearestIndex(rgba[at], rgba[at + 1], rgba[at + 2]) + 1;
-    indices[i] = nearestByRgb[rgb] - 1;
+/** Neither sharp nor the canvas takes a given palette, so the chunks are put together here. */
+function encodeIndexed(rows: Uint8Array): Uint8Array {
+  const header = Buffer.alloc(13);
+  header.writeUInt32BE(TILE_PIXELS, 0);
+  header.writeUInt32BE(TILE_PIXELS, 4);
+  header.set([BIT_DEPTH, INDEXED_COLOR], 8);
+  return Buffer.concat([
+    PNG_SIGNATURE,
+    chunk('IHDR', header),
+    chunk('PLTE', Buffer.from(PALETTE.flat())),
+    chunk('IDAT', deflateSync(rows, { level: 8 })),
+    chunk('IEND', Buffer.alloc(0)),
+  ]);
+}
+
+export function encodeTile({ data, width, height }: ImageData): Uint8Array {
+  const rows = new Uint8Array(ROW_BYTES * height);
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 1; x <= width; x++, at += 4) {
+      const rgb = (data[at] << 16) | (data[at + 1] << 8) | data[at + 2];
+      nearestByRgb[rgb] ||= nearestIndex(data[at], data[at + 1], data[at + 2]) + 1;
+      rows[y * ROW_BYTES + x] = nearestByRgb[rgb] - 1;
+    }
   }
-  return encodeIndexed(indices);
+  return encodeIndexed(rows);
 }
 
 /** Bare ground, the palette's first colour. */
 export function encodeBlankTile(): Uint8Array {
-  return encodeIndexed(new Uint8Array(TILE_PIXELS ** 2));
+  return encodeIndexed(new Uint8Array(ROW_BYTES * TILE_PIXELS));
 }

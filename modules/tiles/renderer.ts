@@ -3,14 +3,11 @@ import Flatbush from 'flatbush';
 
 import { type Tile, TILE_PIXELS, TILE_POINTS } from '../city/tile-grid';
 import { pointsPerUnit, type Shape } from './basemap';
-import { drawShapes } from './draw-shapes';
+import { BLEED, drawShapes } from './draw-shapes';
 import { type Label, layOutLabels } from './labels';
 import { drawLettering } from './lettering';
 import { encodeBlankTile, encodeTile } from './palette-png';
 import { COLORS } from './style';
-
-/** Half the widest line: a shape this many points outside a tile may still show in it. */
-const BLEED = 12;
 
 function indexShapes(shapes: readonly Shape[]): Flatbush {
   const index = new Flatbush(shapes.length);
@@ -60,14 +57,14 @@ export function createRenderer(shapes: readonly Shape[]): (tile: Tile) => Uint8A
     labelsByZoom[tile.z] ??= layOutLabels(named, tile.z);
     for (const label of labelsByZoom[tile.z]) {
       const [x, y] = [label.x - left, label.y - top];
-      const reach = label.width / 2 + label.height;
+      const reach = label.lettering.width / 2 + label.lettering.height;
       if (Math.min(x, y) < -reach || Math.max(x, y) > TILE_POINTS + reach) continue;
       context.save();
       context.translate(x, y);
       context.rotate(label.angle);
-      drawLettering(context, label);
+      drawLettering(context, label.lettering);
       context.restore();
     }
-    return encodeTile(context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS).data);
+    return encodeTile(context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS));
   };
 }
