@@ -9,6 +9,7 @@ import { packBasemap } from '@modules/tiles/basemap';
 
 import { applyCorrections } from '../corrections/apply-corrections';
 import { readCorrectionsFile } from '../corrections/corrections-file';
+import { defaultPublishedDir } from '../published-dir';
 import { readProfile } from '../read-profile';
 import { findProblems, type Problem } from './find-problems';
 import { importCity, type ImportedCity } from './import-city';
@@ -58,7 +59,7 @@ export async function buildCity(options: BuildOptions): Promise<BuildResult> {
   const { cityDir, sourcesDir = join(cityDir, 'sources'), onStep } = options;
   const profile = await readProfile(cityDir);
   const corrections = await readCorrectionsFile(cityDir, profile);
-  const outDir = options.outDir ?? join('dist/published', profile.id);
+  const outDir = options.outDir ?? defaultPublishedDir(profile);
   const previous = await readPreviousRelease(outDir);
   if (previous && 'city' in previous && previous.city.profile.id !== profile.id) {
     throw new Error(

@@ -16,7 +16,7 @@ const RULE_KEYS = new Set(RULES.flatMap(({ needs }) => needs.map(([key]) => key)
 
 function kindByTags(tags: Tags): Kind | undefined {
   return RULES.find(({ needs }) =>
-    needs.every(([key, value]) => valuesOf(tags[key]).includes(value))
+    needs.every(([key, value]) => key in tags && valuesOf(tags[key]).includes(value))
   )?.kind;
 }
 

@@ -22,6 +22,7 @@ function createNodeNumbering(streets: readonly SourceFeature[]): (point: LonLat)
 
 export function readStreetNetwork(features: readonly SourceFeature[]): StreetNetwork {
   const streets = features.filter(({ id, tags }) => isStreet(tags) && !id.startsWith('relation/'));
+  // Made only when a street lacks node ids, as it is costly.
   let numbering: ((point: LonLat) => number) | undefined;
   const nodeAt = (point: LonLat): number => (numbering ??= createNodeNumbering(streets))(point);
 
@@ -38,7 +39,8 @@ export function readStreetNetwork(features: readonly SourceFeature[]): StreetNet
   const nodeTags = new Map<number, Tags>();
   for (const { tags, shapes, nodeIds } of features) {
     if (shapes[0]?.type !== 'Point' || !isStreetNode(tags)) continue;
-    nodeTags.set(nodeIds?.[0][0] ?? nodeAt(shapes[0].coordinates as LonLat), tags);
+    const nodeId = nodeIds?.[0][0] ?? numbering?.(shapes[0].coordinates as LonLat);
+    if (nodeId !== undefined) nodeTags.set(nodeId, tags);
   }
   return { ways, nodeTags, restrictions: features.flatMap((feature) => feature.restriction ?? []) };
 }
