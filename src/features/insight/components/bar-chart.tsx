@@ -32,7 +32,7 @@ interface BarChartProps<Id extends string> {
 const BAR_HEIGHT = 16;
 const BAR_SHAPE = { height: BAR_HEIGHT, rx: 4, width: '100%' } as const;
 const DISC_SIZE = 24;
-const LABEL_WIDTH = { narrow: 96, wide: 180 } as const;
+const LABEL_WIDTH = { narrow: 126, wide: 200 } as const;
 const DIGIT_WIDTH = 11;
 /** Category colours are made for a light ground, and the deepest would be lost on a dark one. */
 const LIFT_IN_DARK = 0.22;
@@ -62,16 +62,18 @@ export function BarChart<Id extends string>({
           onPress={() => onPick(id)}
           style={styles.row}
         >
-          {disc && !cramped && <KindDisc kind={disc} size={DISC_SIZE} />}
-          <View style={labelSize}>
-            <Text variant="small">{label}</Text>
-            {note ? (
-              <Text color="muted" variant="tiny">
-                {note}
-              </Text>
-            ) : null}
+          <View style={[styles.label, labelSize]}>
+            {disc && !cramped && <KindDisc kind={disc} size={DISC_SIZE} />}
+            <View style={styles.fill}>
+              <Text variant="label">{label}</Text>
+              {note ? (
+                <Text color="muted" variant="small">
+                  {note}
+                </Text>
+              ) : null}
+            </View>
           </View>
-          <View style={styles.track}>
+          <View style={styles.fill}>
             <View style={[styles.bar, { width: `${(count / highest) * 100}%` }]}>
               <Svg height={BAR_HEIGHT} width="100%">
                 <Rect {...BAR_SHAPE} fill={color} />
@@ -101,8 +103,9 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touch,
     paddingVertical: SPACE.xs,
   },
+  label: { alignItems: 'center', flexDirection: 'row', gap: SPACE.sm },
   ownLine: { width: '100%' },
-  track: { flex: 1 },
+  fill: { flex: 1 },
   // One place among thousands still shows.
   bar: { minWidth: 4 },
   count: { textAlign: 'right' },

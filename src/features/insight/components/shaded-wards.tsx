@@ -3,7 +3,6 @@ import type { Ward } from '@modules/city/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
 import { Text } from '@/components/text';
 import { SPACE } from '@/constants/theme';
@@ -19,8 +18,6 @@ interface ShadedWardsProps {
   readonly tallies: readonly Tally[];
   readonly onPick: (wardId: string) => void;
 }
-
-const SWATCH_SIZE = 14;
 
 /** The ward map, stronger where a ward has more matches, and the key to its shades. */
 export function ShadedWards({ tallies, onPick }: ShadedWardsProps): ReactElement {
@@ -48,18 +45,9 @@ export function ShadedWards({ tallies, onPick }: ShadedWardsProps): ReactElement
       <View aria-hidden style={styles.key}>
         {shades.map(({ least, most, opacity }) => (
           <View key={opacity} style={styles.shade}>
-            <Svg height={SWATCH_SIZE} width={SWATCH_SIZE}>
-              <Rect
-                fill={theme.action}
-                fillOpacity={opacity}
-                height={SWATCH_SIZE - 1}
-                rx={3}
-                stroke={theme.outline}
-                width={SWATCH_SIZE - 1}
-                x={0.5}
-                y={0.5}
-              />
-            </Svg>
+            <View style={[styles.swatch, { borderColor: theme.outline }]}>
+              <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.action, opacity }]} />
+            </View>
             <Text color="muted" variant="narrow">
               {least === most ? number(most) : `${number(least)}–${number(most)}`}
             </Text>
@@ -72,6 +60,7 @@ export function ShadedWards({ tallies, onPick }: ShadedWardsProps): ReactElement
 
 const styles = StyleSheet.create({
   figure: { paddingBottom: 12, paddingTop: SPACE.sm },
-  key: { columnGap: 10, flexDirection: 'row', flexWrap: 'wrap' },
-  shade: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
+  key: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  shade: { alignItems: 'center', flexGrow: 1, gap: 2, minWidth: 44 },
+  swatch: { alignSelf: 'stretch', borderRadius: 3, borderWidth: 1, height: 12 },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { useCity } from '@/hooks/use-city';
+import { useLayout } from '@/hooks/use-layout';
 
 import type { Figures } from '../core/figures';
 
@@ -15,6 +16,7 @@ interface SummaryProps {
 export function Summary({ figures: { total, categories, wardCount } }: SummaryProps): ReactElement {
   const { t } = useTranslation(['insight', 'common']);
   const { wards } = useCity();
+  const { cramped } = useLayout();
   const inWards =
     wardCount === wards.length ? t('wards.all') : t('wards.count', { count: wardCount });
   const totals = [
@@ -28,7 +30,7 @@ export function Summary({ figures: { total, categories, wardCount } }: SummaryPr
         {t('common:tabs.insight')}
       </Text>
       <Text color="muted" live>
-        {totals.filter(Boolean).join(' · ')}
+        {totals.filter(Boolean).join(cramped ? '\n' : ' · ')}
       </Text>
     </View>
   );
