@@ -19,9 +19,11 @@ export function ListedPlace({ place, labelUnknown, onPick }: ListedPlaceProps): 
   const wording = useWording();
   const { wardById } = useCity();
   const from = useOrigin()?.point;
+  // A ward's number stays on the line of its word.
+  const ward = wording.ward(wardById.get(place.wardId ?? '')).replace(' ', '\u00a0');
   return (
     <PlaceRow
-      facts={[wording.kind(place.subtype), wording.ward(wardById.get(place.wardId ?? ''))]}
+      facts={[wording.kind(place.subtype), ward]}
       figure={from && wording.shortDistance(haversineM(from, pointOf(place)))}
       labelUnknown={labelUnknown}
       onPress={() => onPick(place)}

@@ -59,7 +59,7 @@ export function ResultsHeader({
               label: t(revealed ? 'hidden.hide' : 'hidden.show', { count: hidden.length }),
               onPress: () => onReveal(!revealed),
             },
-            { label: t('hidden.clear'), onPress: () => change(NO_FILTER) },
+            { label: t('hidden.clear'), onPress: () => change({ ...NO_FILTER, query }) },
           ]}
           icon={filterIcon}
           message={t(revealed ? 'hidden.showing' : 'hidden.count', { count: hidden.length })}

@@ -1,24 +1,19 @@
 import type { Place } from '@modules/city/model';
 import { searchIndexOf } from '@modules/city/search/search-index';
-import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/divider';
 import { ListedPlace } from '@/components/listed-place';
 import { SPACE } from '@/constants/theme';
-import { useFilter, usePlaceIndex } from '@/features/filter/hooks/use-filter';
-import { useFilterActions } from '@/features/filter/hooks/use-filter-actions';
-import { useLayout } from '@/hooks/use-layout';
+import { usePlaceIndex } from '@/features/filter/hooks/use-filter';
+import { useOrigin } from '@/hooks/use-position';
 
+import { nearestFirst } from '../core/nearest-first';
 import { useFinder } from '../hooks/use-finder';
+import { useMarkersFollowing } from '../hooks/use-markers-following';
 import { useSearchActions, useSearchText } from '../hooks/use-search';
 import { ResultsHeader } from './results-header';
 import { SearchIdeas } from './search-ideas';
@@ -32,26 +27,16 @@ interface ResultListProps extends SearchResultsProps {
   readonly text: string;
 }
 
-const PAUSE_MS = 500;
-
-/** Beside a side panel the map is in sight, so its markers follow whenever the typing pauses. */
-function useMarkersFollowing(query: string): void {
-  const { wide } = useLayout();
-  const behind = useFilter().query !== query;
-  const catchUp = useEffectEvent(useFilterActions().setQuery);
-  useEffect(() => {
-    if (!wide || !behind) return;
-    const timer = setTimeout(() => catchUp(query), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [wide, behind, query]);
-}
-
 function ResultList({ text, onPick }: ResultListProps): ReactElement {
   const { t } = useTranslation('search');
   const index = usePlaceIndex();
   const { finish } = useSearchActions();
   const list = useRef<FlatList<number>>(null);
   const [revealedFor, setRevealedFor] = useState<string | null>(null);
+  // The first position stays, so that rows do not change places under a thumb.
+  const origin = useOrigin()?.point;
+  const [from, setFrom] = useState(origin);
+  if (origin && !from) setFrom(origin);
   const findings = useFinder()(text);
   const { query, shown, hidden } = findings;
   const revealed = revealedFor === query && hidden.length > 0;
@@ -87,7 +72,7 @@ function ResultList({ text, onPick }: ResultListProps): ReactElement {
       aria-label={t('results')}
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
-      data={revealed ? hidden : shown}
+      data={nearestFirst(index, revealed ? hidden : shown, query, from)}
       initialNumToRender={8}
       // By position, so that a keystroke rewrites the rows instead of building new ones.
       keyExtractor={(_, row) => String(row)}
@@ -105,6 +90,12 @@ function ResultList({ text, onPick }: ResultListProps): ReactElement {
 
 /** What the search box finds. A key shows in the box at once, and the list follows. */
 export function SearchResults({ onPick }: SearchResultsProps): ReactElement {
+  const focused = useIsFocused();
+  const { close } = useSearchActions();
+  // Left open, the results would cover whatever another tab sends the user back to the map to see.
+  useEffect(() => {
+    if (!focused) close();
+  }, [focused, close]);
   return <ResultList onPick={onPick} text={useDeferredValue(useSearchText())} />;
 }
 

@@ -11,6 +11,8 @@ import { useFinder } from './use-finder';
 export interface SearchActions {
   /** Opens the results. */
   readonly type: (text: string) => void;
+  /** Closes the results, and leaves the filter as it is. */
+  readonly close: () => void;
   /** Closes the results, and keeps this query in the filter. */
   readonly finish: (query: string) => void;
   /** Closes the results, and takes the query out of the filter. */
@@ -40,23 +42,26 @@ export function useSearchActions(): SearchActions {
   const find = useFinder();
   const { apply, setQuery } = useFilterActions();
 
-  const finish = (query: string): void => {
+  const close = (): void => {
     Keyboard.dismiss();
-    if (query !== filter.query) setQuery(query);
     store.setState(null);
+  };
+  const finish = (query: string): void => {
+    if (query !== filter.query) setQuery(query);
+    close();
   };
 
   return {
     type: (text) => store.setState(text),
+    close,
     finish,
     cancel: () => finish(''),
     submit: () => {
-      Keyboard.dismiss();
       const { query, shown } = find(store.getState() ?? filter.query);
       if (query === '') finish('');
       if (shown.length === 0) return;
       apply({ ...filter, query });
-      store.setState(null);
+      close();
     },
   };
 }
