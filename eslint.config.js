@@ -58,7 +58,7 @@ const HERMES_LACKS = 'Hermes lacks this.';
 module.exports = defineConfig([
   {
     ignores: [
-      'dist/',
+      '**/dist/',
       '**/.expo/',
       'android/',
       'ios/',

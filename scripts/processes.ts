@@ -34,9 +34,13 @@ export function runScript(
 }
 
 /** Expo's command line, kept off the network. */
-export function runExpo(args: readonly string[], env: Environment = {}): Promise<void> {
+export function runExpo(
+  args: readonly string[],
+  env: Environment = {},
+  stdio: SpawnOptions['stdio'] = 'inherit'
+): Promise<void> {
   const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
-  return runNode([require.resolve('expo/bin/cli'), ...args], { ...offline, ...env }, 'inherit');
+  return runNode([require.resolve('expo/bin/cli'), ...args], { ...offline, ...env }, stdio);
 }
 
 /** Runs a script's work, and ends on a failure with its message and no stack. */
