@@ -7,5 +7,9 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function chromiumOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  return executablePath ? { executablePath } : { channel: 'chrome' };
+  // With no display, Chromium would emulate a GPU, which costs more than drawing without one.
+  return {
+    args: ['--disable-gpu'],
+    ...(executablePath ? { executablePath } : { channel: 'chrome' }),
+  };
 }
