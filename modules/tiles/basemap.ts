@@ -2,6 +2,7 @@ import type { Position } from 'geojson';
 
 import type { MapFeature } from '../city/extract';
 import type { CityData, Tags } from '../city/model';
+import type { CityProfile } from '../city/profile';
 import { TILE_POINTS, toWorld } from '../city/tile-grid';
 import { isCoastline, type Layer, layerOf } from './layers';
 import { seaOf } from './sea';
@@ -26,8 +27,15 @@ export function pointsPerUnit(z: number): number {
   return (TILE_POINTS * 2 ** z) / WORLD_UNITS;
 }
 
-function namesOf(tags: Tags, localLanguage: string): string[] | undefined {
-  const names = [tags.name, tags['name:en'], tags[`name:${localLanguage}`]].filter(Boolean);
+function namesOf(tags: Tags, { name: city, languages }: CityProfile): string[] | undefined {
+  // The map spells the city as the app does, whatever accents the data gave it.
+  const isCity =
+    tags.place === 'city' && city.en.localeCompare(tags.name, 'en', { sensitivity: 'base' }) === 0;
+  const names = (
+    isCity
+      ? [city.en, (city as Tags)[languages[0]]]
+      : [tags.name, tags['name:en'], tags[`name:${languages[0]}`]]
+  ).filter(Boolean);
   const latin = names.find((name) => !OTHER_SCRIPT.test(name));
   const local = names.findLast((name) => OTHER_SCRIPT.test(name));
   return names.length > 0 ? [latin, local].filter((name) => name !== undefined) : undefined;
@@ -38,14 +46,14 @@ function linesOf({ geometry }: MapFeature): Position[][] {
   return [geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates];
 }
 
-function traitsOf({ tags, geometry }: MapFeature, localLanguage: string): Traits | null {
+function traitsOf({ tags, geometry }: MapFeature, profile: CityProfile): Traits | null {
   // A closed way comes as an area even when it is a line: a roundabout, a path around a pond.
   const mayBeLine = geometry.type === 'MultiPolygon' && tags.area !== 'yes';
   const layer = layerOf(tags, geometry.type) ?? (mayBeLine && layerOf(tags, 'LineString'));
   if (!layer) return null;
   return {
     layer,
-    names: layer === 'building' ? undefined : namesOf(tags, localLanguage),
+    names: layer === 'building' ? undefined : namesOf(tags, profile),
     tunnel: ['yes', 'culvert'].includes(tags.tunnel) || undefined,
   };
 }
@@ -64,7 +72,7 @@ export function packBasemap(
   const traitIndexes = new Map<string, number>();
   const numbers = [0];
   for (const feature of features.concat(sea ? { tags: { natural: 'water' }, geometry: sea } : [])) {
-    const traits = traitsOf(feature, profile.languages[0]);
+    const traits = traitsOf(feature, profile);
     if (!traits) continue;
     const json = JSON.stringify(traits);
     const traitIndex = traitIndexes.get(json) ?? traitIndexes.size;

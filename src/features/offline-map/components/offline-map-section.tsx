@@ -66,6 +66,6 @@ export function OfflineMapSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md, marginBottom: SPACE.xs },
   words: { flex: 1 },
 });

@@ -69,6 +69,14 @@ export const mapDownloadOf = perServices((services) => {
     announce();
   }
 
+  /** An update may have moved the city's bounds, or a browser may have cleared its cache. */
+  async function checkStillComplete(area: BBox): Promise<void> {
+    const tiles = cityTiles(area);
+    if (!(await files.sizeOf(tileKey(tiles[tiles.length - 1])))) {
+      region.setState({ state: 'none', tileCount: 0, bytes: 0 });
+    } else if (tiles.length > region.getState().tileCount) region.setState({ state: 'none' });
+  }
+
   function reconcile(): void {
     const hold = holdOf(connection.getState(), settings.getState().wifiOnly, consent);
     activity.setState({ hold });
@@ -91,6 +99,7 @@ export const mapDownloadOf = perServices((services) => {
     /** Also takes up a download that was under way when the app closed. */
     setArea(area: BBox): void {
       bbox = area;
+      if (region.getState().state === 'complete') checkStillComplete(area).catch(report);
       reconcile();
     },
     start(given: Exclude<Consent, 'none'>): void {

@@ -171,3 +171,16 @@ test('delete leaves only the overview', async () => {
   expect([...phone.files.tiles.keys()]).toEqual([KEYS[0]]);
   expect((await phone.launch()).region.getState()).toMatchObject({ state: 'none', bytes: 0 });
 });
+
+test('a map stays complete across launches, but not once its files are gone', async () => {
+  const phone = createPhone();
+  const stateAtLaunch = async () => {
+    const { region } = await phone.launch();
+    await pass();
+    return region.getState().state;
+  };
+  await startOn(phone);
+  expect(await stateAtLaunch()).toBe('complete');
+  phone.files.tiles.clear();
+  expect(await stateAtLaunch()).toBe('none');
+});
