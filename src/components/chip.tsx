@@ -19,6 +19,8 @@ interface ChipProps {
   /** A checkbox for one of many, a radio for one of a set. */
   readonly role?: 'button' | 'checkbox' | 'radio';
   readonly 'aria-label'?: string;
+  /** Shares out the width of its line, and so needs little padding of its own. */
+  readonly grow?: boolean;
   readonly disabled?: boolean;
   /** With none, the chip is only a label. */
   readonly onPress?: () => void;
@@ -31,6 +33,7 @@ export function Chip({
   trailingIcon,
   selected = false,
   role = 'button',
+  grow,
   onPress,
   ...rest
 }: ChipProps): ReactElement {
@@ -40,6 +43,7 @@ export function Chip({
     <View
       style={[
         styles.pill,
+        grow && styles.snug,
         selected
           ? { backgroundColor: theme.text, borderColor: theme.text }
           : { backgroundColor: theme.surface, borderColor: theme.border },
@@ -58,7 +62,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
       role={role}
-      style={styles.target}
+      style={[styles.target, grow && styles.grow]}
       {...rest}
     >
       {pill}
@@ -87,5 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACE.xs,
   },
+  grow: { flexGrow: 1 },
+  snug: { paddingHorizontal: SPACE.xs },
   label: { flexShrink: 1 },
 });

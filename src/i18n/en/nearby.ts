@@ -2,7 +2,7 @@ export const nearby = {
   nearest: 'Nearest',
   show: 'What to list',
   shortcut: {
-    emergency: 'Emergency',
+    emergency: 'Emergency room',
     ambulance: 'Ambulance',
     icu: 'ICU',
     pharmacy: 'Pharmacy',

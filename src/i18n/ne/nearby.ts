@@ -4,7 +4,7 @@ export const nearby: typeof english = {
   nearest: 'सबैभन्दा नजिक',
   show: 'के देखाउने',
   shortcut: {
-    emergency: 'आकस्मिक',
+    emergency: 'आकस्मिक कक्ष',
     ambulance: 'एम्बुलेन्स',
     icu: 'आईसीयू',
     pharmacy: 'औषधि',

@@ -1,78 +1,50 @@
-import matchesIcon from '@iconify-icons/material-symbols/tune';
-import { CATEGORIES } from '@modules/city/categories';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
-import { useTheme } from '@/hooks/use-theme';
 
-import { SHORTCUT_IDS, SHORTCUTS } from '../core/shortcuts';
+import { SHORTCUT_IDS } from '../core/shortcuts';
 import { usePanelChoice } from '../hooks/use-panel-choice';
 
 const CHOICES = [...SHORTCUT_IDS, 'matches'] as const;
+const ON_FIRST_LINE = 3;
+const TWO_LINES_FROM_WIDTH = 320;
 
-/** Icons stand above their labels so that all six shortcuts are in view on the narrowest phone. */
+/** On two lines, so that all are in view on the narrowest phone. Only large text makes them scroll. */
 export function ShortcutRow(): ReactElement {
-  const { t } = useTranslation(['nearby', 'common']);
-  const theme = useTheme();
+  const { t } = useTranslation('nearby');
   const { width, textScale } = useLayout();
   const [chosen, choose] = usePanelChoice();
-  const tight = width < 360 && textScale === 1;
+  const fits = Math.min(width, SIZE.sidePanel) / textScale >= TWO_LINES_FROM_WIDTH;
+  const chips = CHOICES.map((id) => (
+    <Chip
+      grow={fits}
+      key={id}
+      label={t(`shortcut.${id}`)}
+      onPress={() => choose(id)}
+      role="radio"
+      selected={id === chosen}
+    />
+  ));
   return (
-    <ScrollView
-      contentContainerStyle={styles.grow}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-    >
-      <View aria-label={t('show')} role="radiogroup" style={[styles.row, styles.grow]}>
-        {CHOICES.map((id) => {
-          const selected = id === chosen;
-          const shortcut = id === 'matches' ? null : SHORTCUTS[id];
-          const color = selected ? 'surface' : 'text';
-          const tinted = shortcut && !selected && theme.scheme === 'light';
-          return (
-            <Touchable
-              aria-checked={selected}
-              aria-label={id === 'emergency' ? t('common:emergencyRoom') : undefined}
-              key={id}
-              onPress={() => choose(id)}
-              role="radio"
-              style={[styles.chip, styles.grow, selected && { backgroundColor: theme.text }]}
-            >
-              <Icon
-                color={color}
-                glyph={shortcut?.icon ?? matchesIcon}
-                tint={tinted ? CATEGORIES[shortcut.category].color : undefined}
-              />
-              <Text color={color} style={tight && styles.tight} variant="narrow">
-                {t(`shortcut.${id}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View aria-label={t('show')} role="radiogroup" style={styles.inset}>
+      {fits ? (
+        <>
+          <View style={styles.line}>{chips.slice(0, ON_FIRST_LINE)}</View>
+          <View style={styles.line}>{chips.slice(ON_FIRST_LINE)}</View>
+        </>
+      ) : (
+        <ChipRow scrollInset={SPACE.md}>{chips}</ChipRow>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  grow: { flexGrow: 1 },
-  row: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
-  chip: {
-    alignItems: 'center',
-    borderRadius: RADIUS.group,
-    justifyContent: 'center',
-    minHeight: SIZE.row,
-    minWidth: SIZE.touch,
-    paddingHorizontal: 2,
-    paddingTop: SPACE.xs,
-  },
-  tight: { fontSize: 12 },
+  inset: { paddingHorizontal: SPACE.md },
+  line: { flexDirection: 'row', gap: 6 },
 });

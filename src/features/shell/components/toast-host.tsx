@@ -5,13 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/notice';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { savedStateOf } from '@/hooks/saved-state';
 import { useTheme } from '@/hooks/use-theme';
 import { toastStoreOf } from '@/hooks/use-toast';
 import { useServices } from '@/services/services-context';
 
 const SHOWN_MS = { success: 3500, danger: 8000 } as const;
+const ABOVE_TABS_AND_FOOTER = 148;
 
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View style={[styles.frame, { top: insets.top + SIZE.touch + SPACE.lg }]}>
+    <View style={[styles.frame, { bottom: insets.bottom + ABOVE_TABS_AND_FOOTER }]}>
       <View style={[styles.toast, { borderColor: theme[toast.tone] }]}>
         <Notice message={toast.message} tone={toast.tone} />
       </View>
