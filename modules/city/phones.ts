@@ -21,6 +21,7 @@ const MAX_TEXT_LENGTH = 1000;
 const SEPARATOR = /([,;/|&\n]|\bor\b|\band\b)/i;
 const NUMBER_TEXT = /^\(?\+?[\d\s().:–-]+$/;
 const NOT_DIALLED = /[^\d+]/g;
+const WRITTEN_AREA_CODE = /^(?:\+\d{1,3}[ (-]+0?|\(?0)(\d{1,3})[ ):-]/;
 const SUFFIX = /^\d{1,4}$/;
 const INVISIBLE = /\p{Cf}/gu;
 const SPACES = /\s+/;
@@ -37,16 +38,17 @@ function parseValid(digits: string, profile: PhoneProfile): PhoneNumber | null {
 }
 
 /** A bare local number is in the area of the landline before it, or else in the city's. */
-function areaCodeAfter(previous: PhoneNumber | null, profile: PhoneProfile): string {
-  if (!profile.areaCode || !previous?.getType()?.startsWith('FIXED_LINE')) return profile.areaCode;
+function areaCodeAfter(previous: PhoneNumber, profile: PhoneProfile): string {
+  if (!profile.areaCode || !previous.getType()?.startsWith('FIXED_LINE')) return profile.areaCode;
   return previous.formatInternational().split(' ')[1];
 }
 
-function readNumber(
-  text: string,
-  previous: PhoneNumber | null,
-  profile: PhoneProfile
-): PhoneNumber | null {
+/** Even a faulty number passes its area code on: to put the city's in its place would be a guess. */
+function writtenAreaCode(text: string): string | undefined {
+  return WRITTEN_AREA_CODE.exec(text)?.[1];
+}
+
+function readNumber(text: string, areaCode: string, profile: PhoneProfile): PhoneNumber | null {
   if (!NUMBER_TEXT.test(text)) return null;
   const digits = text.replace(NOT_DIALLED, '');
   const whole = parseValid(digits, profile);
@@ -55,23 +57,20 @@ function readNumber(
   const prefix = countryPrefix(profile);
   const local = digits.startsWith(prefix) ? digits.slice(prefix.length) : digits;
   if (local.startsWith('+') || local.startsWith('0')) return null;
-  return parseValid(prefix + areaCodeAfter(previous, profile) + local, profile);
+  return parseValid(prefix + areaCode + local, profile);
 }
 
 /** Spaces stand both inside one number and between two. Every word must belong to a number. */
-function readSpacedNumbers(
-  text: string,
-  previous: PhoneNumber | null,
-  profile: PhoneProfile
-): PhoneNumber[] {
-  const single = readNumber(text, previous, profile);
+function readSpacedNumbers(text: string, areaCode: string, profile: PhoneProfile): PhoneNumber[] {
+  const single = readNumber(text, areaCode, profile);
   if (single) return [single];
 
   const numbers: PhoneNumber[] = [];
   let pending = '';
   for (const word of text.split(SPACES)) {
     pending += word;
-    const number = readNumber(pending, numbers.at(-1) ?? previous, profile);
+    const last = numbers.at(-1);
+    const number = readNumber(pending, last ? areaCodeAfter(last, profile) : areaCode, profile);
     if (!number) continue;
     numbers.push(number);
     pending = '';
@@ -103,20 +102,20 @@ export function readPhones(raw: string, profile: PhoneProfile): PhoneReading {
   const phones = new Set<string>();
   const unreadable: string[] = [];
   const pieces = raw.split(SEPARATOR);
-  let previous: PhoneNumber | null = null;
-  let followsNumber = false;
+  let previous: PhoneNumber | undefined;
+  let { areaCode } = profile;
   for (let i = 0; i < pieces.length; i += 2) {
     const text = toAsciiDigits(pieces[i]).replace(INVISIBLE, '').trim();
     if (!text) continue;
     const numbers: PhoneNumber[] =
-      previous && followsNumber && pieces[i - 1] === '/' && SUFFIX.test(text)
+      previous && pieces[i - 1] === '/' && SUFFIX.test(text)
         ? readSuffix(text, previous, profile)
-        : readSpacedNumbers(text, previous, profile);
-    followsNumber = numbers.length > 0;
-    previous = numbers.at(-1) ?? previous;
+        : readSpacedNumbers(text, areaCode, profile);
+    previous = numbers.at(-1);
+    areaCode = previous ? areaCodeAfter(previous, profile) : (writtenAreaCode(text) ?? areaCode);
 
     const shortCode = readShortCode(text, profile);
-    if (followsNumber) numbers.forEach(({ number }) => phones.add(number));
+    if (previous) numbers.forEach(({ number }) => phones.add(number));
     else if (shortCode) phones.add(shortCode);
     else unreadable.push(pieces[i].trim());
   }
