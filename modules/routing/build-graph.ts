@@ -1,4 +1,5 @@
 import type { StreetNetwork } from '../city/extract';
+import { readNames } from '../city/names';
 import type { CityProfile } from '../city/profile';
 import { type Travel, TRAVEL_MODES } from '../city/route';
 import { largestConnected, roadsAt, withoutDeadEnds } from './build/connectivity';
@@ -96,7 +97,7 @@ export function buildStreetGraph(
   return encodeGraph({
     ...topology,
     ...buildShapes(topology),
-    ...writeStreetNames(edgeTags, profile.languages),
+    ...writeStreetNames(edgeTags.map((tags) => readNames(tags, profile.languages))),
     edgeFlags: Uint8Array.from(
       edgeTags,
       (tags) => (isRoundabout(tags) ? ROUNDABOUT : 0) | (allowsStopping(tags) ? STOPPING : 0)

@@ -1,23 +1,12 @@
-import type { Named, Tags } from '../city/model';
+import type { Named } from '../city/model';
 import type { GraphSections } from './graph-format';
 
-/** Mappers' notes to one another, which are no names. */
-const PLACEHOLDER = /^(fixme|unnamed|no ?name)$/i;
-
-function lineOf(tags: Tags, languages: readonly string[]): string {
-  const name = tags['name:en'] ?? tags.name ?? '';
-  const localName = tags[`name:${languages[0]}`];
-  if (name === '' || PLACEHOLDER.test(name)) return '';
-  return [name, localName ?? ''].map((text) => text.replace(/\s+/g, ' ')).join('\t');
-}
-
 export function writeStreetNames(
-  edgeTags: readonly Tags[],
-  languages: readonly string[]
+  edgeNames: readonly Named[]
 ): Pick<GraphSections, 'edgeName' | 'names'> {
   const lineNumbers = new Map([['', 0]]);
-  const edgeName = Uint32Array.from(edgeTags, (tags) => {
-    const line = lineOf(tags, languages);
+  const edgeName = Uint32Array.from(edgeNames, ({ name, localName }) => {
+    const line = localName ? `${name}\t${localName}` : name;
     const number = lineNumbers.get(line) ?? lineNumbers.size;
     lineNumbers.set(line, number);
     return number;
