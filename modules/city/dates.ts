@@ -14,7 +14,7 @@ const WORDED_DATE = new RegExp(
 const FIELD_VISIT = /field|survey|visit/i;
 
 /** The text, if it is a real `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
-export function readIsoDate(text: string): string | null {
+function readIsoDate(text: string): string | null {
   if (!ISO_DATE.test(text)) return null;
   const date = new Date(text);
   return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(text) ? text : null;

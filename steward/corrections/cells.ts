@@ -1,4 +1,3 @@
-import { readIsoDate } from '@modules/city/dates';
 import { toAsciiDigits } from '@modules/city/digits';
 import {
   describeFieldError,
@@ -94,10 +93,6 @@ const CELL_READERS = {
     const emergencyScope = findKeyword(EMERGENCY_SCOPES, text);
     return emergencyScope ? { emergencyScope } : `write one of ${EMERGENCY_SCOPES.join(', ')}`;
   },
-  lastVerified: (text) =>
-    !text || readIsoDate(text)
-      ? { lastVerified: text || null }
-      : `a date must be written as YYYY-MM-DD. ${RETYPE}`,
   hidden: (text) => readYesNo('hidden', text),
 } satisfies Record<string, CellReader>;
 
