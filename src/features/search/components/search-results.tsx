@@ -30,7 +30,7 @@ interface ResultListProps extends SearchResultsProps {
 function ResultList({ text, onPick }: ResultListProps): ReactElement {
   const { t } = useTranslation('search');
   const index = usePlaceIndex();
-  const { finish } = useSearchActions();
+  const { cancel } = useSearchActions();
   const list = useRef<FlatList<number>>(null);
   const [revealedFor, setRevealedFor] = useState<string | null>(null);
   // The first position stays, so that rows do not change places under a thumb.
@@ -50,7 +50,7 @@ function ResultList({ text, onPick }: ResultListProps): ReactElement {
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const pick = (place: Place): void => {
-    finish(query);
+    cancel();
     onPick(place);
   };
 

@@ -13,8 +13,6 @@ export interface SearchActions {
   readonly type: (text: string) => void;
   /** Closes the results, and leaves the filter as it is. */
   readonly close: () => void;
-  /** Closes the results, and keeps this query in the filter. */
-  readonly finish: (query: string) => void;
   /** Closes the results, and takes the query out of the filter. */
   readonly cancel: () => void;
   /** Has the map fit and list what was found. With nothing found, the results stay to say why. */
@@ -46,19 +44,18 @@ export function useSearchActions(): SearchActions {
     Keyboard.dismiss();
     store.setState(null);
   };
-  const finish = (query: string): void => {
-    if (query !== filter.query) setQuery(query);
+  const cancel = (): void => {
+    if (filter.query !== '') setQuery('');
     close();
   };
 
   return {
     type: (text) => store.setState(text),
     close,
-    finish,
-    cancel: () => finish(''),
+    cancel,
     submit: () => {
       const { query, shown } = find(store.getState() ?? filter.query);
-      if (query === '') finish('');
+      if (query === '') cancel();
       if (shown.length === 0) return;
       apply({ ...filter, query });
       close();
