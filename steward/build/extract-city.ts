@@ -4,19 +4,19 @@ import type { CityProfile } from '@modules/city/profile';
 import { isStreet, isStreetNode } from '@modules/routing/build-graph';
 import { isMapFeature } from '@modules/tiles/layers';
 
-import type { DatedSource } from '../sources/open-sources';
 import { pointsOf } from '../sources/shapes';
-import { isBoundary, type SourceFeature } from '../sources/source';
+import {
+  type DatedFeature,
+  type DatedSource,
+  isBoundary,
+  type SourceFeature,
+} from '../sources/source';
 import { isLocality } from './localities';
 import { matchKind } from './match-kind';
 import { isWard } from './wards';
 
 /** Streets are kept this far beyond the city's box, since the best route may leave the city. */
 const MARGIN_M = 3000;
-
-export interface CityFeature extends SourceFeature {
-  readonly source: DatedSource;
-}
 
 function withMargin([west, south, east, north]: BBox): BBox {
   const lat = MARGIN_M / METRES_PER_DEGREE;
@@ -42,9 +42,9 @@ export async function extractCity(
   sources: readonly DatedSource[],
   bounds: CityBounds,
   profile: CityProfile
-): Promise<CityFeature[]> {
+): Promise<DatedFeature[]> {
   const area = withMargin(bounds.bbox);
-  const features = new Map<string, CityFeature>();
+  const features = new Map<string, DatedFeature>();
   for (const source of sources) {
     await source.readFeatures({
       area,

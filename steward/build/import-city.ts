@@ -55,6 +55,6 @@ export async function importCity(
     mapFeatures: features.flatMap(({ tags, shapes }) =>
       isMapFeature(tags) ? shapes.map((geometry) => ({ tags, geometry })) : []
     ),
-    openWards: findOpenWards(features, bounds, profile),
+    openWards: findOpenWards(features, bounds, wards, profile),
   };
 }

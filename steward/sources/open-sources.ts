@@ -5,12 +5,7 @@ import { text } from 'node:stream/consumers';
 
 import { openGeojsonSource } from './geojson-source';
 import { openPbfSource } from './pbf-source';
-import { type Source, SourceError } from './source';
-
-export interface DatedSource extends Source {
-  /** Its own date, else the file's. */
-  readonly date: Date;
-}
+import { type DatedSource, SourceError } from './source';
 
 const FORMATS = [
   { name: 'an OSM PBF file', ending: /\.pbf$/i, start: /^.{6}OSMHeader/s, open: openPbfSource },

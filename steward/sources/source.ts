@@ -46,6 +46,15 @@ export interface Source {
   readFeatures(request: FeatureRequest): Promise<void>;
 }
 
+export interface DatedSource extends Source {
+  /** Its own date, else the file's. */
+  readonly date: Date;
+}
+
+export interface DatedFeature extends SourceFeature {
+  readonly source: DatedSource;
+}
+
 export function isBoundary(tags: Tags): boolean {
   return tags.boundary === 'administrative';
 }
