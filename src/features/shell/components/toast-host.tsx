@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/notice';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { savedStateOf } from '@/hooks/saved-state';
 import { useTheme } from '@/hooks/use-theme';
 import { toastStoreOf } from '@/hooks/use-toast';
