@@ -11,6 +11,9 @@ const UNTRANSPILED = [
   'flatbush',
   'flatqueue',
   'suncalc',
+  'memoize-one',
+  'polylabel',
+  'tinyqueue',
 ];
 
 module.exports = {
