@@ -37,6 +37,7 @@ function sampleLooks(): PinLook[] {
     { type: 'start' },
     ...kinds.flatMap((kind): PinLook[] => [
       { type: 'place', kind },
+      { type: 'crowded', kind },
       { type: 'selected', kind },
       { type: 'cluster', kinds: [kind], count: 2 },
     ]),

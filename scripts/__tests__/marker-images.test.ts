@@ -24,7 +24,7 @@ const kindsWhere = (isUrgent, maxLength) =>
   );
 const looks = fc.oneof(
   fc.record({
-    type: fc.constantFrom('place', 'selected', 'position', 'start'),
+    type: fc.constantFrom('place', 'crowded', 'selected', 'position', 'start'),
     kind: fc.constantFrom('from_a_newer_dataset', ...KINDS.map((kind) => kind.id)),
   }),
   fc.record({

@@ -21,7 +21,7 @@ interface MapToolbarProps {
 /** Search, SOS and the filter's chips, which on a wide screen stand beside the panel's column. */
 export function MapToolbar({ onReach }: MapToolbarProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const { wide } = useLayout();
+  const { wide, cramped } = useLayout();
   const searching = useIsSearching();
   const filter = useFilter();
   const { change } = useFilterActions();
@@ -43,7 +43,7 @@ export function MapToolbar({ onReach }: MapToolbarProps): ReactElement {
       >
         <View style={styles.search}>
           <SearchBox />
-          <SosButton />
+          {!(cramped && searching) && <SosButton />}
         </View>
         {!wide && !searching && chips}
       </View>

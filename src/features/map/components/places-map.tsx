@@ -21,8 +21,8 @@ interface PlacesMapProps {
   readonly focus: MapFocus;
   readonly insets: MapInsets;
   /** Indexes into the city's places. */
-  readonly shown: ArrayLike<number>;
-  /** Each has a marker of its own, even if it is not among `shown`. */
+  readonly shown: Uint32Array;
+  /** On the map even if they are not among `shown`, and out of clusters where there is room. */
   readonly featured: readonly Place[];
   readonly selected: Place | undefined;
   /** Outlined and labelled. */
@@ -35,8 +35,16 @@ interface PlacesMapProps {
 const MOST_ZOOMS_A_TAP = 3;
 
 /** A hook of its own, so that the compiler keeps the clusterer while only the view changes. */
-function useClusterer(shown: ArrayLike<number>): (view: MapView) => Cluster[] {
-  return createClusterer(pointsOf(useCity().places), shown);
+function useClusterer(
+  shown: Uint32Array,
+  featured: readonly Place[]
+): (view: MapView) => Cluster[] {
+  const { places } = useCity();
+  return createClusterer(
+    pointsOf(places),
+    shown,
+    featured.map((place) => places.indexOf(place))
+  );
 }
 
 /** The city's map with its places on it, clustered where they are many. */
@@ -55,8 +63,8 @@ export function PlacesMap({
   const { places } = useCity();
   const camera = useCamera(focus, insets);
   const { zoom } = camera.view;
-  const clusters = useClusterer(shown)(camera.view);
-  const markers = placePins({ places, clusters, featured, selected }, { t, names });
+  const clusters = useClusterer(shown, featured)(camera.view);
+  const markers = placePins({ places, clusters, zoom, selected }, { t, names });
 
   const open = (marker: PlacePin | undefined): void => {
     const held = marker?.places ?? [];

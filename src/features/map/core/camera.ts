@@ -31,7 +31,7 @@ export interface MapFocus {
   readonly unasked?: boolean;
 }
 
-const FIT_MARGIN = 36;
+const FIT_MARGIN = 28;
 const FIT_MAX_ZOOM = 16;
 export const ZOOM_STEP = 0.25;
 

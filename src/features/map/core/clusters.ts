@@ -1,7 +1,7 @@
 import { toWorld } from '@modules/city/tile-grid';
 
 import { worldSize } from './camera';
-import { createGrouping, type Points, type Reach } from './grouping';
+import { createGrouping, type Grouping, type Points, type Reach } from './grouping';
 import type { PlacePoints } from './place-points';
 import type { MapView } from './scene';
 
@@ -11,64 +11,87 @@ export type Cluster = readonly number[];
 export const CLUSTER_FROM = 50;
 
 // In screen points. Clusters are wider than they are tall, and so is the room between them.
-const URGENT_REACH: Reach = { x: 74, y: 44 };
+const URGENT_REACH: Reach = { x: 88, y: 48 };
 const QUIET_REACH: Reach = { x: 124, y: 92 };
 const CLOSE_REACH: Reach = { x: 80, y: 54 };
-const AROUND_CLUSTER: Reach = { x: 78, y: 38 };
-const AROUND_SINGLE: Reach = { x: 58, y: 34 };
+const AROUND_CLUSTER: Reach = { x: 88, y: 42 };
+const AROUND_SINGLE: Reach = { x: 62, y: 38 };
+const BETWEEN_SINGLES: Reach = { x: 32, y: 32 };
+/** A place under another marker looks this much further for a cluster before it leads one. */
+const COVERED_REACH_TIMES = 1.5;
+const FEATURED_FROM_ZOOM = 13;
 const URGENT_APART_FROM_ZOOM = 15;
 const CLOSE_FROM_ZOOM = 17;
 /** Markers this far beyond the edge are drawn too, so that a short pan finds them there. */
 const OVERSCAN = 64;
 
 /**
- * Hospitals, police and fire cluster only with each other, and only while the map is far out. The
- * other places gather in the room between them. The view plays no part, so a pan changes nothing.
+ * Featured places stand alone where they have the room. Hospitals, police and fire come next: they
+ * cluster only with each other, and only while the map is far out. The other places gather in the
+ * room that is left. The view plays no part, so a pan changes nothing.
  */
-function clusterAt(points: PlacePoints, shown: ArrayLike<number>, zoom: number): Cluster[] {
-  const scaled = ({ x, y }: Reach, times = 1): Reach => ({
-    x: (x * times) / worldSize(zoom),
-    y: (y * times) / worldSize(zoom),
-  });
-  const apart = zoom >= URGENT_APART_FROM_ZOOM;
-  const reach = zoom >= CLOSE_FROM_ZOOM ? CLOSE_REACH : QUIET_REACH;
-  const urgentPlaces: number[] = [];
-  const quietPlaces: number[] = [];
-  for (let i = 0; i < shown.length; i++)
-    (points.ranks[shown[i]] === 0 ? urgentPlaces : quietPlaces).push(shown[i]);
+function clusterAt(
+  points: PlacePoints,
+  shown: ArrayLike<number>,
+  featured: readonly number[],
+  zoom: number
+): Cluster[] {
+  const grouping = ({ x, y }: Reach, capacity: number, times = 1): Grouping =>
+    createGrouping(
+      points,
+      { x: (x * times) / worldSize(zoom), y: (y * times) / worldSize(zoom) },
+      capacity
+    );
 
-  const urgent = createGrouping(points, scaled(URGENT_REACH), urgentPlaces.length);
-  const taken = createGrouping(
-    points,
-    scaled(apart ? AROUND_SINGLE : AROUND_CLUSTER),
-    urgentPlaces.length
-  );
-  urgentPlaces.forEach((place) => {
-    const group = apart ? undefined : urgent.near(place);
-    if (group) return void group.push(place);
-    urgent.open([place]);
-    taken.open([place]);
-  });
+  /** Adds clusters of these places, with leaders that keep clear of the markers already placed. */
+  function gather(
+    places: readonly number[],
+    reach: Reach,
+    placed: number[][],
+    clearance: Reach
+  ): number[][] {
+    const taken = grouping(clearance, placed.length);
+    placed.forEach(taken.open);
+    const { groups, near, open } = grouping(reach, places.length);
+    const covered = places.filter((place) => {
+      const group = near(place);
+      if (group) group.push(place);
+      else if (taken.near(place)) return true;
+      else open([place]);
+      return false;
+    });
 
-  const quiet = createGrouping(points, scaled(reach), quietPlaces.length);
-  const covered: number[] = [];
-  quietPlaces.forEach((place) => {
-    const group = quiet.near(place);
-    if (group) group.push(place);
-    else if (taken.near(place)) covered.push(place);
-    else quiet.open([place]);
-  });
+    const wider = grouping(reach, groups.length + covered.length, COVERED_REACH_TIMES);
+    groups.forEach(wider.open);
+    covered.forEach((place) => {
+      const group = wider.near(place);
+      if (group) group.push(place);
+      else wider.open([place]);
+    });
+    return wider.groups.concat(placed);
+  }
 
-  // A marker on one of these would lie under an urgent one, so they look further for a group.
-  const wider = createGrouping(points, scaled(reach, 1.5), quiet.groups.length + covered.length);
-  quiet.groups.forEach(wider.open);
-  covered.forEach((place) => {
-    const group = wider.near(place);
-    if (group) group.push(place);
-    else wider.open([place]);
-  });
+  const alone = grouping(BETWEEN_SINGLES, featured.length);
+  const isAlone = new Uint8Array(points.ranks.length);
+  for (const place of zoom >= FEATURED_FROM_ZOOM ? featured : []) {
+    if (alone.near(place)) continue;
+    alone.open([place]);
+    isAlone[place] = 1;
+  }
 
-  return [...wider.groups, ...urgent.groups];
+  const urgent: number[] = [];
+  const quiet: number[] = [];
+  for (let i = 0; i < shown.length; i++) {
+    const place = shown[i];
+    if (!isAlone[place]) (points.ranks[place] === 0 ? urgent : quiet).push(place);
+  }
+
+  if (zoom < URGENT_APART_FROM_ZOOM) {
+    const placed = gather(urgent, URGENT_REACH, alone.groups, AROUND_SINGLE);
+    return gather(quiet, QUIET_REACH, placed, AROUND_CLUSTER);
+  }
+  const singles = [...alone.groups, ...urgent.map((place) => [place])];
+  return gather(quiet, zoom < CLOSE_FROM_ZOOM ? QUIET_REACH : CLOSE_REACH, singles, AROUND_SINGLE);
 }
 
 function createViewTest(
@@ -84,11 +107,16 @@ function createViewTest(
     xs[place] >= left && xs[place] <= right && ys[place] >= top && ys[place] <= bottom;
 }
 
-/** Returns the markers for a view of the `shown` places. Each zoom is clustered once, on demand. */
+/** Returns the markers for a view of the places. Each zoom is clustered once, on demand. */
 export function createClusterer(
   points: PlacePoints,
-  shown: ArrayLike<number>
+  matches: Uint32Array,
+  featured: readonly number[] = []
 ): (view: MapView) => Cluster[] {
+  const extras = featured.filter((place) => !matches.includes(place));
+  const shown = new Uint32Array(matches.length + extras.length);
+  shown.set(matches);
+  shown.set(extras, matches.length);
   const byZoom: Cluster[][] = [];
   return (view) => {
     const inView = createViewTest(points, view, 0);
@@ -104,7 +132,7 @@ export function createClusterer(
 
     // A native map reports a zoom a hair short of the one that it was given.
     const zoom = Math.floor(view.zoom + 0.1);
-    byZoom[zoom] ??= clusterAt(points, shown, zoom);
+    byZoom[zoom] ??= clusterAt(points, shown, featured, zoom);
     return byZoom[zoom].filter((cluster) => drawn(cluster[0]));
   };
 }

@@ -27,7 +27,7 @@ export interface PinArt {
   readonly countOffset?: number;
 }
 
-const DISC_BY_RANK = [34, 28, 26, 22];
+const DISC_BY_RANK = { place: [34, 28, 26, 22], crowded: [25, 19, 18, 16] };
 const SELECTED_DISC = 46;
 /** Google Maps wants a marker's anchor inside its image, so parts off the middle get this width. */
 export const OFFSET_PART_WIDTH = 96;
@@ -103,10 +103,11 @@ export function pinArt(look: PinLook, theme: Theme, digits: number): PinArt {
   switch (look.type) {
     case 'cluster':
       return clusterArt(look.kinds.map(kindOf), digits, theme);
-    case 'place': {
+    case 'place':
+    case 'crowded': {
       const kind = kindOf(look.kind);
-      const size = DISC_BY_RANK[kind.rank];
-      return roundArt(`place_${kind.id}`, size, kindDisc(kind, size));
+      const size = DISC_BY_RANK[look.type][kind.rank];
+      return roundArt(`${look.type}_${kind.id}`, size, kindDisc(kind, size));
     }
     case 'selected': {
       const kind = kindOf(look.kind);
@@ -139,7 +140,7 @@ export function isPressable(look: PinLook): boolean {
 
 /** Higher draws on top: the more urgent the kind the higher, and the user's own marks above all. */
 export function pinLayer(look: PinLook): number {
-  if (look.type === 'place') return 7 - 2 * kindOf(look.kind).rank;
+  if (look.type === 'place' || look.type === 'crowded') return 7 - 2 * kindOf(look.kind).rank;
   if (look.type === 'cluster') return kindOf(look.kinds[0]).rank === 0 ? 6 : 2;
   return look.type === 'selected' ? 8 : 9;
 }

@@ -5,7 +5,9 @@ import type { TFunction } from 'i18next';
 
 import type { Names } from '@/i18n/names';
 
+import { worldSize } from './camera';
 import type { Cluster } from './clusters';
+import { pointsOf } from './place-points';
 import type { MapPin } from './scene';
 
 /** A marker, with the places that a tap on it leads to. */
@@ -18,6 +20,8 @@ export interface PlacePin {
 export const MOST_ICONS = { urgent: 3, quiet: 2 };
 /** One pharmacy counts for six hotels when a cluster's icons are chosen. */
 const WEIGHT_BY_RANK = [1, 6, 3, 1];
+/** In screen points. */
+const CROWDED_WITHIN = 30;
 
 /** The kinds that best say what a cluster holds, the weightiest first. */
 function kindsByWeight(places: readonly Place[]): string[] {
@@ -32,7 +36,11 @@ interface PinWords {
   readonly names: Pick<Names, 'place' | 'kind'>;
 }
 
-function placePin(place: Place, type: 'place' | 'selected', { names }: PinWords): PlacePin {
+function placePin(
+  place: Place,
+  type: 'place' | 'crowded' | 'selected',
+  { names }: PinWords
+): PlacePin {
   const label = [...new Set([names.place(place), names.kind(place.subtype)])].join(', ');
   return {
     pin: { id: place.id, point: pointOf(place), look: { type, kind: place.subtype }, label },
@@ -61,20 +69,30 @@ function clusterPin(places: readonly Place[], { t, names }: PinWords): PlacePin 
 interface PinSources {
   readonly places: readonly Place[];
   readonly clusters: readonly Cluster[];
-  /** Each gets a marker of its own, whatever the filter and the zoom. */
-  readonly featured: readonly Place[];
+  readonly zoom: number;
   readonly selected: Place | undefined;
 }
 
 export function placePins(
-  { places, clusters, featured, selected }: PinSources,
+  { places, clusters, zoom, selected }: PinSources,
   words: PinWords
 ): PlacePin[] {
+  const { xs, ys } = pointsOf(places);
+  const singles = clusters.filter((cluster) => cluster.length === 1).flat();
+  const room = CROWDED_WITHIN / worldSize(zoom);
+  const isCrowded = (place: number): boolean =>
+    singles.some(
+      (other) => other !== place && Math.hypot(xs[other] - xs[place], ys[other] - ys[place]) < room
+    );
+
   const pins = clusters.map((cluster) => {
     const members = cluster.map((index) => places[index]);
-    return members.length > 1 ? clusterPin(members, words) : placePin(members[0], 'place', words);
+    if (members.length > 1) return clusterPin(members, words);
+    return placePin(members[0], isCrowded(cluster[0]) ? 'crowded' : 'place', words);
   });
-  for (const place of featured) pins.push(placePin(place, 'place', words));
-  if (selected) pins.push(placePin(selected, 'selected', words));
-  return [...new Map(pins.map((entry) => [entry.pin.id, entry])).values()];
+  if (!selected) return pins;
+  return [
+    ...pins.filter(({ pin }) => pin.id !== selected.id),
+    placePin(selected, 'selected', words),
+  ];
 }

@@ -5,7 +5,8 @@ import type { MultiPolygon, Position } from 'geojson';
 // crosses into a web view as JSON.
 
 export type PinLook =
-  | { readonly type: 'place' | 'selected'; readonly kind: string }
+  /** A `crowded` place is drawn smaller, since its marker would overlap another. */
+  | { readonly type: 'place' | 'crowded' | 'selected'; readonly kind: string }
   | { readonly type: 'cluster'; readonly kinds: readonly string[]; readonly count: number }
   | { readonly type: 'position' | 'start' };
 

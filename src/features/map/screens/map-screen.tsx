@@ -23,7 +23,8 @@ import { useFilterResult } from '../hooks/use-filter-result';
 import { useMapFocus } from '../hooks/use-map-focus';
 import { useSelection } from '../hooks/use-selection';
 
-const PANEL_HEIGHT = 330;
+const PANEL_HEIGHT = 352;
+const FEW_PLACES = 5;
 /** Until it has been measured. */
 const LIKELY_TOOLBAR_REACH = 118;
 
@@ -42,9 +43,11 @@ export function MapScreen(): ReactElement {
 
   const [fittedApply, setFittedApply] = useState(0);
   if (fittedApply !== applyCount) {
+    const found = Array.from(matches, (index) => pointOf(places[index]));
     const outlines = wards.flatMap((ward) => ward.polygon.coordinates.flat(2));
     setFittedApply(applyCount);
-    setFocus({ points: outlines.concat(Array.from(matches, (index) => pointOf(places[index]))) });
+    // A few places are shown within their whole wards. More than that need all the room.
+    setFocus({ points: found.length > FEW_PLACES ? found : outlines.concat(found) });
     select([]);
   }
   useLayoutEffect(() => {

@@ -13,7 +13,7 @@
 }
 
 .map-frame.dark .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) brightness(1.25) contrast(0.86);
+  filter: invert(1) hue-rotate(180deg) brightness(2.1) contrast(0.88) brightness(0.78);
 }
 
 .map-tile {
