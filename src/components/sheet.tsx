@@ -1,20 +1,15 @@
 import closeIcon from '@iconify-icons/material-symbols/close';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from 'react-i18next';
 
-import { MOTION_MS, RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
+import { RisingView } from './motion';
 import { Text } from './text';
 
 interface SheetProps {
@@ -24,20 +19,12 @@ interface SheetProps {
   readonly children: ReactNode;
 }
 
-const RISE = 48;
-
 /** A modal bottom sheet, open while it is rendered. Focus goes into it, and back when it closes. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { gutter, wide } = useLayout();
-
-  const offset = useSharedValue(RISE);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => {
-    offset.set(withTiming(0, { duration: MOTION_MS.calm, easing: Easing.out(Easing.cubic) }));
-  }, [offset]);
 
   return (
     <Modal
@@ -54,7 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }]}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.centred]}>
-        <Animated.View
+        <RisingView
           style={[
             styles.sheet,
             {
@@ -63,7 +50,6 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               marginBottom: insets.bottom + SPACE.sm,
               marginTop: insets.top + SPACE.md,
             },
-            rising,
           ]}
         >
           <View style={[styles.header, { paddingLeft: gutter }]}>
@@ -81,7 +67,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           >
             {children}
           </ScrollView>
-        </Animated.View>
+        </RisingView>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -26,10 +26,10 @@ export function NearestPlace({ place, trip, lineId, onPick }: NearestPlaceProps)
   const facts = URGENT_SERVICES.filter((id) => place.services.includes(id)).map(wording.service);
   if (place.emergencyScope === 'maternity' || place.emergencyScope === 'children') {
     facts.unshift(t(`common:scope.${place.emergencyScope}`));
-  } else if (facts.length < 2 && isEmergencyRoom(place)) {
+  } else if (facts.length === 0 && isEmergencyRoom(place)) {
     facts.unshift(t('emergencyCare'));
   }
-  if (facts.length < 2 && ward) facts.push(wording.ward(ward));
+  if (facts.length === 0 && ward) facts.push(wording.ward(ward));
 
   const distance = trip ? wording.distance(trip.distanceM) : undefined;
   const duration =
