@@ -2,6 +2,7 @@ import type { Position } from 'geojson';
 
 import type { MapFeature } from '../city/extract';
 import type { CityData, Tags } from '../city/model';
+import { readNames } from '../city/names';
 import type { CityProfile } from '../city/profile';
 import { TILE_POINTS, toWorld } from '../city/tile-grid';
 import { isCoastline, type Layer, layerOf } from './layers';
@@ -9,8 +10,6 @@ import { seaOf } from './sea';
 
 /** The world's width in the base map's whole-number units. One is a quarter pixel at zoom 16. */
 const WORLD_UNITS = 2 ** 27;
-
-const OTHER_SCRIPT = /[^\p{Script=Latin}\P{Letter}]/u;
 
 export interface Shape {
   readonly layer: Layer;
@@ -31,14 +30,11 @@ function namesOf(tags: Tags, { name: city, languages }: CityProfile): string[] |
   // The map spells the city as the app does, whatever accents the data gave it.
   const isCity =
     tags.place === 'city' && city.en.localeCompare(tags.name, 'en', { sensitivity: 'base' }) === 0;
-  const names = (
-    isCity
-      ? [city.en, (city as Tags)[languages[0]]]
-      : [tags.name, tags['name:en'], tags[`name:${languages[0]}`]]
-  ).filter(Boolean);
-  const latin = names.find((name) => !OTHER_SCRIPT.test(name));
-  const local = names.findLast((name) => OTHER_SCRIPT.test(name));
-  return names.length > 0 ? [latin, local].filter((name) => name !== undefined) : undefined;
+  const { name, localName } = readNames(
+    isCity ? { name: city.en, 'name:ne': city.ne } : tags,
+    languages
+  );
+  return name ? [name, localName].filter((line) => line !== null) : undefined;
 }
 
 function linesOf({ geometry }: MapFeature): Position[][] {
