@@ -26,6 +26,8 @@ test('the map has streets with no tile server, and keeps no error as a tile', as
   page,
 }) => {
   await page.route('**/tiles/**', (route) => route.fulfill({ body: '<p>Sign in</p>' }));
+  // Only a wide screen has zoom buttons.
+  await page.setViewportSize({ width: 1100, height: 700 });
   await app.open();
   await overviewInstalled(page);
   const overviewCount = await countSavedTiles(page, city.data.profile.id);
