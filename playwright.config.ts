@@ -4,6 +4,8 @@ import type { CityName } from './dev/ensure-city';
 import { chromiumOptions } from './dev/chromium';
 import { HAS_POKHARA } from './test/cities';
 
+const MONACO_TESTS = 'monaco.spec.ts';
+
 export default defineConfig<object, { cityName: CityName }>({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -18,7 +20,12 @@ export default defineConfig<object, { cityName: CityName }>({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'town', use: { cityName: 'practice-town' } },
-    ...(HAS_POKHARA ? [{ name: 'pokhara', use: { cityName: 'pokhara' as const } }] : []),
+    { name: 'town', use: { cityName: 'practice-town' }, testIgnore: MONACO_TESTS },
+    ...(HAS_POKHARA
+      ? ([
+          { name: 'pokhara', use: { cityName: 'pokhara' }, testIgnore: MONACO_TESTS },
+          { name: 'monaco', use: { cityName: 'monaco' }, testMatch: MONACO_TESTS },
+        ] as const)
+      : []),
   ],
 });

@@ -6,7 +6,7 @@ import { cachedBuild } from './cached-build';
 import { TENFOLD_SCALE, writePracticeTown } from './practice-town/write-town';
 
 /** `tenfold` is the practice town grown to ten times Pokhara's size. */
-export type CityName = 'practice-town' | 'pokhara' | 'tenfold';
+export type CityName = 'practice-town' | 'pokhara' | 'monaco' | 'tenfold';
 
 export interface CityFolders {
   readonly profileDir: string;
@@ -37,6 +37,12 @@ async function inputsOf(name: CityName): Promise<Omit<CityFolders, 'publishedDir
     const sourcesDir = findPokharaSources();
     if (!sourcesDir) throw new Error('There are no sources for Pokhara.');
     return { profileDir: path.join(ROOT, 'cities/pokhara'), sourcesDir };
+  }
+  if (name === 'monaco') {
+    return {
+      profileDir: path.join(ROOT, 'cities/monaco'),
+      sourcesDir: path.resolve(ROOT, '../shared/extracts'),
+    };
   }
   const profileDir = await cachedBuild(
     `${name}-profile`,

@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -8,6 +8,7 @@ import { generateSW } from 'workbox-build';
 import { filesIn } from './files-in';
 import { ROOT, runMain } from './processes';
 import { exportRelease } from './release-export';
+import { RELEASE_CITY_DIR } from './stage-city';
 
 const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|db)$/;
 
@@ -44,7 +45,10 @@ async function compress(file: string): Promise<void> {
 runMain(async () => {
   const { values } = parseArgs({ options: { out: { type: 'string', default: 'dist/web' } } });
   const outDir = path.resolve(ROOT, values.out);
-  await exportRelease(['web'], outDir);
+  // Gradle and Xcode bundle whichever city is staged, and the tests build the practice town.
+  await exportRelease(['web'], outDir).finally(() =>
+    rm(RELEASE_CITY_DIR, { recursive: true, force: true })
+  );
   await writeServiceWorker(outDir);
   await Promise.all(
     (await filesIn(outDir)).filter((file) => COMPRESSIBLE.test(file)).map(compress)

@@ -6,6 +6,8 @@ import { writeOverviewTiles } from '@modules/tiles/overview';
 
 import { ROOT } from './processes';
 
+export const RELEASE_CITY_DIR = path.join(ROOT, 'assets/city');
+
 /** Puts a published city where an entry point imports it from. */
 export async function stageCity(publishedDir: string, assetDir: string): Promise<void> {
   const { manifest, city } = await readPublished(publishedDir);
@@ -29,5 +31,5 @@ export async function stageReleaseCity(): Promise<void> {
       'Set DATA_DIR to the published folder to bundle. "npm run steward -- build" makes one.'
     );
   }
-  await stageCity(path.resolve(dataDir), path.join(ROOT, 'assets/city'));
+  await stageCity(path.resolve(dataDir), RELEASE_CITY_DIR);
 }

@@ -23,6 +23,12 @@ export const CITY_FACTS: Record<string, CityFacts> = {
     hospitalId: MAIN_HOSPITAL.id,
     sparePhone: SPARE_PHONE,
   },
+  monaco: {
+    centre: [7.4205, 43.7345],
+    outside: [7.262, 43.7102],
+    hospitalId: 'node/1794111144',
+    sparePhone: '+37793150000',
+  },
   pokhara: {
     centre: [83.9856, 28.2178],
     outside: [85.324, 27.7172],

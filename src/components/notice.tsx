@@ -39,7 +39,7 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: theme[look.tint] }]}>
       <Icon color={look.color} glyph={icon ?? look.icon} size={20} />
       <View style={styles.content}>
-        <View aria-live="polite" role={tone === 'danger' ? 'alert' : 'status'}>
+        <View aria-live="polite" collapsable={false} role={tone === 'danger' ? 'alert' : 'status'}>
           <Text variant="label">{message}</Text>
           {detail ? <Text variant="small">{detail}</Text> : null}
         </View>

@@ -1,5 +1,5 @@
 import { Children, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorRole } from '@/constants/theme';
 import { textStyleFor, type TextVariant } from '@/constants/typography';
@@ -14,6 +14,9 @@ interface TextProps extends NativeTextProps {
   /** Screen readers speak it whenever it changes. */
   readonly live?: boolean;
 }
+
+/** A phone's Text drops `aria-live`. */
+const LIVE_REGION = { [Platform.OS === 'web' ? 'aria-live' : 'accessibilityLiveRegion']: 'polite' };
 
 export function Text({
   variant = 'body',
@@ -35,7 +38,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      aria-live={live ? 'polite' : undefined}
+      {...(live && LIVE_REGION)}
       style={[
         textStyleFor(variant, text),
         { color: theme[color ?? (variant === 'caption' ? 'muted' : 'text')] },

@@ -5,6 +5,9 @@ import { ServicesContext } from '@/services/services-context';
 
 import { createServices } from './services';
 
+// The router's test library mocks Reanimated with Reanimated's own mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+
 /** Renders the whole app at a path. Use `screen` from expo-router/testing-library to find things. */
 export function renderApp(initialUrl = '/', overrides: Partial<Services> = {}) {
   const services = createServices(overrides);

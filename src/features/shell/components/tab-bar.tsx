@@ -6,7 +6,7 @@ import filterIcon from '@iconify-icons/material-symbols/tune';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -24,6 +24,9 @@ const TABS = [
   { name: 'settings', icon: settingsIcon },
 ] as const;
 
+/** VoiceOver knows no tab role, and would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -38,7 +41,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         { backgroundColor: theme.surface, borderColor: theme.border, paddingBottom: insets.bottom },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View
+        role="tablist"
+        style={[styles.tabs, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         {TABS.map(({ name, icon }) => {
           const selected = state.routes[state.index].name === name;
           const color = selected ? 'action' : 'muted';
@@ -50,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-selected={selected}
               key={name}
               onPress={() => navigation.navigate(name)}
-              role="tab"
+              role={TAB_ROLE}
               style={styles.tab}
             >
               <View style={[styles.iconPill, selected && { backgroundColor: theme.actionTint }]}>
