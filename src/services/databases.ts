@@ -10,15 +10,15 @@ export interface Database {
   readonly exec: (sql: string) => Promise<void>;
   /** Runs one statement. */
   readonly query: (sql: string, values?: SqlValue[]) => Promise<readonly Row[]>;
-  /** Takes in every statement that runs on this connection until the work ends. */
-  readonly transaction: (work: () => Promise<void>) => Promise<void>;
   readonly close: () => Promise<void>;
+  /** Gives the connection up after a failed write. Its open transaction never commits. */
+  readonly abandon: () => Promise<void>;
 }
 
 export interface DatabaseService {
   /** Resolves once no other copy of the app holds the files. Calls `onWait` if one does. */
   claim(onWait: () => void): Promise<void>;
-  /** Creates the file if there is none. */
+  /** A new connection each time. Creates the file if there is none. */
   open(name: string): Promise<Database>;
   /** Saves the bytes of a SQLite file under a name that is not in use. */
   write(name: string, bytes: Uint8Array): Promise<void>;

@@ -25,26 +25,17 @@ type OnSql = (sql: string, sqlite: Sqlite) => void;
 
 function connect(path: string, onSql?: OnSql): Database {
   const sqlite = new Sqlite(path);
-  const exec = async (sql: string) => {
-    onSql?.(sql, sqlite);
-    sqlite.exec(sql);
-  };
   return {
     path,
-    exec,
+    async exec(sql) {
+      onSql?.(sql, sqlite);
+      sqlite.exec(sql);
+    },
     async query(sql, values) {
       onSql?.(sql, sqlite);
       return sqlite.all(sql, values);
     },
-    async transaction(work) {
-      await exec('BEGIN');
-      try {
-        await work();
-        await exec('COMMIT');
-      } finally {
-        if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
-      }
-    },
+    abandon: async () => sqlite.close(),
     close: async () => sqlite.close(),
   };
 }

@@ -30,18 +30,17 @@ export const databases: DatabaseService = {
       void navigator.storage.persist();
     }),
 
-  open: openDatabase,
+  // On a full disk the browser throws straight through SQLite, which leaves the connection half
+  // way through a write: to roll back or close it then is unsafe. So it is left as a kill would
+  // leave it. Files have no locks here, and the next connection undoes the write from the journal.
+  open: async (name) => ({ ...(await openDatabase(name)), abandon: async () => {} }),
 
   async write(name, bytes) {
     const sourceDatabase = await deserializeDatabaseAsync(bytes);
-    try {
-      const destDatabase = await openDatabaseAsync(name);
-      await backupDatabaseAsync({ sourceDatabase, destDatabase }).finally(() =>
-        destDatabase.closeAsync()
-      );
-    } finally {
-      await sourceDatabase.closeAsync();
-    }
+    const destDatabase = await openDatabaseAsync(name, { useNewConnection: true });
+    await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    await destDatabase.closeAsync();
+    await sourceDatabase.closeAsync();
   },
 
   async remove(name) {

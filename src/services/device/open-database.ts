@@ -4,12 +4,12 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { Database } from '../databases';
 
 export async function openDatabase(name: string): Promise<Database> {
-  const database = await openDatabaseAsync(name);
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
   return {
     path: database.databasePath,
     exec: (sql) => database.execAsync(sql),
     query: (sql, values = []) => database.getAllAsync<Row>(sql, values),
-    transaction: (work) => database.withTransactionAsync(work),
     close: () => database.closeAsync(),
+    abandon: () => database.closeAsync(),
   };
 }

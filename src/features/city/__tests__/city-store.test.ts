@@ -2,7 +2,7 @@ import { createDatabases, temporaryFolder } from '../../../../test/app/databases
 import { contentsOf, launch, relaunch, shipping, TOWN } from '../../../../test/app/launch';
 import { reviseDataset } from '../../../../test/revise-dataset';
 import { MAIN_HOSPITAL, SPARE_PHONE } from '../../../../dev/practice-town/landmarks';
-import { DATABASE_FILE } from '../storage/city-store';
+import { DATABASE_FILE } from '../storage/transaction';
 import { readEdits } from '../storage/edit-table';
 import { migrate, MIGRATIONS } from '../storage/migrations';
 
@@ -11,7 +11,10 @@ const { id } = MAIN_HOSPITAL;
 async function editedPhone() {
   const phone = await launch();
   await phone.save(id, { phones: [SPARE_PHONE] });
-  return { phone, database: await phone.services.databases.open(DATABASE_FILE) };
+  const { databases } = phone.services;
+  const database = await databases.open(DATABASE_FILE);
+  const migrateBy = (...steps: string[]) => migrate(databases, database, [...MIGRATIONS, ...steps]);
+  return { phone, database, migrateBy };
 }
 
 describe('opening', () => {
@@ -32,6 +35,14 @@ describe('opening', () => {
     expect(phone.shown().city.meta.version).toBe(TOWN.manifest.version);
   });
 
+  it('ignores a packed city that another release made', async () => {
+    const { phone, database } = await editedPhone();
+    await database.exec(
+      `UPDATE installed_dataset SET citySql = 'another'; UPDATE packed_city SET places = '[]'`
+    );
+    expect(await contentsOf(await relaunch(phone))).toEqual(await contentsOf(phone));
+  });
+
   it('replaces a dataset in another format, and keeps the edits', async () => {
     const { phone, database } = await editedPhone();
     const before = await contentsOf(phone);
@@ -46,23 +57,22 @@ describe('migrations', () => {
   const NEXT_STEP = 'ALTER TABLE local_edits ADD COLUMN extra TEXT';
 
   it('runs each step once, and keeps the edits', async () => {
-    const { phone, database } = await editedPhone();
-    await migrate(database, [...MIGRATIONS, NEXT_STEP]);
-    await migrate(database, [...MIGRATIONS, NEXT_STEP]);
+    const { phone, database, migrateBy } = await editedPhone();
+    await migrateBy(NEXT_STEP);
+    await migrateBy(NEXT_STEP);
     expect(await database.query('SELECT extra FROM local_edits')).toEqual([{ extra: null }]);
     expect(await readEdits(database)).toEqual(phone.shown().edits);
   });
 
   it('undoes every step when one fails', async () => {
-    const { phone, database } = await editedPhone();
-    const steps = [...MIGRATIONS, 'DELETE FROM local_edits', 'NOT SQL'];
-    await expect(migrate(database, steps)).rejects.toThrow('syntax error');
+    const { phone, migrateBy } = await editedPhone();
+    await expect(migrateBy('DELETE FROM local_edits', 'NOT SQL')).rejects.toThrow('syntax error');
     expect((await relaunch(phone)).shown().edits).toHaveLength(1);
   });
 
   it("refuses a newer app's database, and leaves it be", async () => {
-    const { phone, database } = await editedPhone();
-    await migrate(database, [...MIGRATIONS, NEXT_STEP]);
+    const { phone, database, migrateBy } = await editedPhone();
+    await migrateBy(NEXT_STEP);
     expect((await relaunch(phone)).store.getState().state.status).toBe('failed');
     expect(await readEdits(database)).toHaveLength(1);
   });

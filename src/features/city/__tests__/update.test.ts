@@ -9,7 +9,7 @@ import { hostOf } from '../../../../test/app/dataset-host';
 import { contentsOf, launch, type Phone, relaunch, TOWN } from '../../../../test/app/launch';
 import { reviseDataset, withBytes } from '../../../../test/revise-dataset';
 import { runUpdate } from '../net/run-update';
-import { DATABASE_FILE } from '../storage/city-store';
+import { DATABASE_FILE } from '../storage/transaction';
 
 const { id } = MAIN_HOSPITAL;
 const NEXT = reviseDataset(
@@ -120,7 +120,7 @@ describe('keeps the old data and every edit after', () => {
   it('a disk that fills in the transaction, and updates once there is room', async () => {
     let maxPages = 1e6;
     const databases = createDatabases(temporaryFolder(), (sql, sqlite) => {
-      if (sql === 'BEGIN') sqlite.exec(`PRAGMA max_page_count = ${maxPages}`);
+      if (sql.startsWith('ATTACH')) sqlite.exec(`PRAGMA max_page_count = ${maxPages}`);
     });
     const phone = await launch({ fetch: hostOf(NEXT), databases });
     maxPages = 1;
@@ -138,13 +138,15 @@ it('is wholly old or wholly new after a kill at any statement, and updates again
   const before = await contentsOf(phone);
 
   const disks: string[] = [];
-  onSql.mockImplementation(() => {
+  const kill = () => {
     disks.push(temporaryFolder());
     // The system frees the locks of a process that it kills.
     cpSync(folder, disks.at(-1)!, { recursive: true, filter: (path) => !path.endsWith('.lock') });
-  });
+  };
+  onSql.mockImplementation(kill);
   await phone.update();
   onSql.mockReset();
+  kill();
   const after = await contentsOf(phone);
 
   const found = [];

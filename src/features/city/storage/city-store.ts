@@ -13,8 +13,7 @@ import { summarizeUpdate, type UpdateSummary } from '../core/update-summary';
 import { writeEdits } from './edit-table';
 import { type DatasetFile, installDataset, type StoredCity } from './install-dataset';
 import { loadCity } from './load-city';
-
-export const DATABASE_FILE = 'najik.db';
+import { DATABASE_FILE, inTransaction } from './transaction';
 
 export interface OpenCity {
   readonly status: 'open';
@@ -60,10 +59,10 @@ function liveIds(edits: Edits): string {
 /** Starts to open the database when it is first called. */
 export const cityStoreOf = perServices((services) => {
   const { databases } = services;
-  let database: Database;
+  let reader: Database;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
-  // There is one connection, and a transaction would take in whatever else ran beside it.
+  // A browser's SQLite has no locks, so nothing may touch the file while a write runs.
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
     const turn = lastTurn.then(work, work);
     lastTurn = turn;
@@ -76,7 +75,7 @@ export const cityStoreOf = perServices((services) => {
       placeById: byId(data.places),
       wardById: byId(data.wards),
       wardAt: createWardFinder(data.wards),
-      readStreetGraph: () => inTurn(() => readStreetGraph(database.query)),
+      readStreetGraph: () => inTurn(() => readStreetGraph(reader.query)),
     };
     store.setState({
       state: { status: 'open', published, edits, city: withEdits(published, edits) },
@@ -87,8 +86,8 @@ export const cityStoreOf = perServices((services) => {
     store.setState({ state: { status: 'opening' } });
     try {
       await databases.claim(() => store.setState({ state: { status: 'elsewhere' } }));
-      database ??= await databases.open(DATABASE_FILE);
-      show(await loadCity(services, database));
+      reader ??= await databases.open(DATABASE_FILE);
+      show(await loadCity(services, reader));
     } catch (cause) {
       store.setState({ state: { status: 'failed', cause } });
     }
@@ -97,7 +96,7 @@ export const cityStoreOf = perServices((services) => {
   async function changeEdits(change: EditsChange): Promise<void> {
     const before = opened(store.getState());
     const edits = change(before.edits, before.published.placeById);
-    await database.transaction(() => writeEdits(database, before.edits, edits));
+    await inTransaction(databases, (database) => writeEdits(database, before.edits, edits));
     // An export changes no place, so the indexes that screens built over the places can stay.
     const samePlaces = liveIds(edits) === liveIds(before.edits);
     const city = samePlaces ? before.city : withEdits(before.published, edits);
@@ -106,7 +105,7 @@ export const cityStoreOf = perServices((services) => {
 
   async function install(file: DatasetFile): Promise<UpdateSummary> {
     const before = opened(store.getState());
-    show(await installDataset(services, database, file));
+    show(await installDataset(services, reader, file));
     return summarizeUpdate(before, opened(store.getState()));
   }
 

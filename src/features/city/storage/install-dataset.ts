@@ -11,8 +11,9 @@ import type { Services } from '@/services/services';
 import { byId } from '../core/by-id';
 import { blaming, UpdateError } from '../core/update-error';
 import { readEdits, writeEdits } from './edit-table';
+import { inTransaction } from './transaction';
 
-export const INCOMING_FILE = 'incoming.db';
+const INCOMING_FILE = 'incoming.db';
 
 export interface DatasetFile {
   readonly manifest: Manifest;
@@ -32,19 +33,34 @@ const REPLACE_SQL = [
   'DELETE FROM installed_dataset;',
 ].join('\n');
 
+interface CheckedDataset {
+  readonly data: CityData;
+  /** The query that `data` was read with. */
+  readonly citySql: string;
+}
+
 function check<T>(what: string, found: T, expected: T): void {
   if (found !== expected) {
     throw new UpdateError('damaged', `The dataset's ${what} is ${found}, not ${expected}.`);
   }
 }
 
-async function readChecked(file: Database, manifest: Manifest, cityId: string): Promise<CityData> {
+async function readChecked(
+  file: Database,
+  manifest: Manifest,
+  cityId: string
+): Promise<CheckedDataset> {
   const header = await readDatasetHeader(file.query);
   check('format', header.formatVersion, FORMAT_VERSION);
   check('city', header.cityId, cityId);
   check('version', header.version, manifest.version);
   check('place count', header.placeCount, manifest.placeCount);
-  return readCityData(file.query);
+  let citySql = '';
+  const data = await readCityData((sql) => {
+    citySql = sql;
+    return file.query(sql);
+  });
+  return { data, citySql };
 }
 
 /**
@@ -53,7 +69,7 @@ async function readChecked(file: Database, manifest: Manifest, cityId: string): 
  */
 export function installDataset(
   { databases, sha256, bundledCity }: Services,
-  database: Database,
+  reader: Database,
   { manifest, bytes }: DatasetFile
 ): Promise<StoredCity> {
   const cityId = bundledCity.profile.id;
@@ -61,23 +77,26 @@ export function installDataset(
   async function stageAndSwap(): Promise<StoredCity> {
     await databases.write(INCOMING_FILE, bytes);
     const incoming = await databases.open(INCOMING_FILE);
-    const data = await blaming('damaged', () => readChecked(incoming, manifest, cityId)).finally(
-      incoming.close
-    );
-    const before = await readEdits(database);
+    const { data, citySql } = await blaming('damaged', () =>
+      readChecked(incoming, manifest, cityId)
+    ).finally(incoming.close);
+    const before = await readEdits(reader);
     const edits = settleEdits(before, byId(data.places));
 
-    await database.query('ATTACH ? AS incoming', [incoming.path]);
-    await database
-      .transaction(async () => {
-        await database.exec(REPLACE_SQL);
-        await database.query('INSERT INTO installed_dataset VALUES (?, ?)', [
-          cityId,
-          FORMAT_VERSION,
-        ]);
-        await writeEdits(database, before, edits);
-      })
-      .finally(() => database.exec('DETACH incoming'));
+    await inTransaction(databases, async (database) => {
+      await database.query('ATTACH ? AS incoming', [incoming.path]);
+      await database.exec(REPLACE_SQL);
+      // Packing the city is most of SQLite's work at launch, so it is done here, once.
+      await database.exec(
+        `DROP TABLE IF EXISTS main.packed_city; CREATE TABLE packed_city AS ${citySql}`
+      );
+      await database.query('INSERT INTO installed_dataset VALUES (?, ?, ?)', [
+        cityId,
+        FORMAT_VERSION,
+        citySql,
+      ]);
+      await writeEdits(database, before, edits);
+    });
     return { data, edits };
   }
 

@@ -1,4 +1,4 @@
-import { readCityData } from '@modules/city/dataset-reader';
+import { type Query, readCityData } from '@modules/city/dataset-reader';
 import { FORMAT_VERSION } from '@modules/city/dataset-version';
 
 import type { Database } from '@/services/databases';
@@ -13,13 +13,17 @@ export async function readBundled({ bundledCity, readAsset }: Services): Promise
 }
 
 /** Installs the bundled dataset first, unless the database holds this city in this format. */
-export async function loadCity(services: Services, database: Database): Promise<StoredCity> {
-  await migrate(database, MIGRATIONS);
-  const usable = await database.query(
-    'SELECT 1 FROM installed_dataset WHERE cityId = ? AND formatVersion = ?',
+export async function loadCity(services: Services, reader: Database): Promise<StoredCity> {
+  await migrate(services.databases, reader, MIGRATIONS);
+  const [installed] = await reader.query(
+    'SELECT citySql FROM installed_dataset WHERE cityId = ? AND formatVersion = ?',
     [services.bundledCity.profile.id, FORMAT_VERSION]
   );
-  if (usable.length === 0) return installDataset(services, database, await readBundled(services));
-  const [data, edits] = await Promise.all([readCityData(database.query), readEdits(database)]);
+  if (!installed) return installDataset(services, reader, await readBundled(services));
+
+  // The stored answer serves only the query that made it, which a later release may change.
+  const packed: Query = (sql) =>
+    reader.query(sql === installed.citySql ? 'SELECT * FROM packed_city' : sql);
+  const [data, edits] = await Promise.all([readCityData(packed), readEdits(reader)]);
   return { data, edits };
 }

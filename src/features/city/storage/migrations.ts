@@ -1,4 +1,6 @@
-import type { Database } from '@/services/databases';
+import type { Database, DatabaseService } from '@/services/databases';
+
+import { inTransaction } from './transaction';
 
 /**
  * The app's own tables. Step N takes a database from schema version N to N + 1: add a step, and
@@ -7,7 +9,8 @@ import type { Database } from '@/services/databases';
 export const MIGRATIONS: readonly string[] = [
   `CREATE TABLE installed_dataset (
      cityId TEXT NOT NULL,
-     formatVersion INTEGER NOT NULL
+     formatVersion INTEGER NOT NULL,
+     citySql TEXT NOT NULL
    );
    CREATE TABLE local_edits (
      position INTEGER PRIMARY KEY,
@@ -23,14 +26,18 @@ export const MIGRATIONS: readonly string[] = [
    );`,
 ];
 
-export async function migrate(database: Database, steps: readonly string[]): Promise<void> {
-  const [row] = await database.query('PRAGMA user_version');
+export async function migrate(
+  databases: DatabaseService,
+  reader: Database,
+  steps: readonly string[]
+): Promise<void> {
+  const [row] = await reader.query('PRAGMA user_version');
   const version = Number(row.user_version);
   if (version === steps.length) return;
   if (version > steps.length) {
     throw new Error('A newer version of Najik saved this data. Update the app to open it.');
   }
-  await database.transaction(async () => {
+  await inTransaction(databases, async (database) => {
     for (const step of steps.slice(version)) await database.exec(step);
     await database.exec(`PRAGMA user_version = ${steps.length}`);
   });
