@@ -143,7 +143,12 @@ it('is wholly old or wholly new after a kill at any statement, and updates again
     // The system frees the locks of a process that it kills.
     cpSync(folder, disks.at(-1)!, { recursive: true, filter: (path) => !path.endsWith('.lock') });
   };
-  onSql.mockImplementation(kill);
+  onSql.mockImplementation((sql, sqlite) => {
+    // This build of SQLite never replays a journal, so its cache must hold the whole transaction.
+    // The browser tests kill one that has already written to the file.
+    if (sql.startsWith('ATTACH')) sqlite.exec('PRAGMA cache_size = -100000');
+    kill();
+  });
   await phone.update();
   onSql.mockReset();
   kill();
