@@ -50,8 +50,8 @@ export function AboutSection(): ReactElement {
           <Row
             onPress={openLicence}
             role="link"
-            subtitle={t('about.licence')}
-            title={t('about.osm')}
+            subtitle={t('about.licenceDetail')}
+            title={t('about.licence')}
             trailing={<Icon color="action" glyph={linkIcon} size={20} />}
           />
         )}

@@ -62,6 +62,6 @@ export function DatasetSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: 12, padding: SPACE.md },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 12, paddingVertical: SPACE.md },
   words: { flex: 1 },
 });

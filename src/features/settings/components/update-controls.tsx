@@ -42,7 +42,7 @@ export function UpdateControls(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 12, padding: SPACE.md },
+  controls: { gap: 12, paddingVertical: SPACE.md },
   progress: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   bar: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Page } from '@/components/page';
 import { Text } from '@/components/text';
 import { OfflineMapSection } from '@/features/offline-map/components/offline-map-section';
+import { useWording } from '@/hooks/use-wording';
 
 import { AboutSection } from '../components/about-section';
 import { DatasetSection } from '../components/dataset-section';
@@ -14,6 +15,7 @@ import { PrivacySection } from '../components/privacy-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const { digits } = useWording();
   return (
     <Page inTabs title={t('common:tabs.settings')}>
       <DatasetSection />
@@ -22,7 +24,7 @@ export function SettingsScreen(): ReactElement {
       <AboutSection />
       <PrivacySection />
       <Text style={styles.signature} variant="caption">
-        {t('appVersion', { version: Constants.expoConfig?.version ?? '' })}
+        {t('appVersion', { version: digits(Constants.expoConfig?.version ?? '') })}
       </Text>
     </Page>
   );
