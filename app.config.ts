@@ -29,6 +29,7 @@ const config: ExpoConfig = {
     bundleIdentifier: BUNDLE_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: BUNDLE_ID,
@@ -37,11 +38,20 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
     },
+    // A backup would send edits, and tiles that show where the user has looked, to Google.
+    allowBackup: false,
     blockedPermissions: [
+      // From Expo's template and expo-file-system.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
+      // From expo-network, for reading the IP address.
+      'android.permission.ACCESS_WIFI_STATE',
+      // From WorkManager, which react-native-maps uses only when it fetches tiles itself.
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.WAKE_LOCK',
     ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
