@@ -19,10 +19,16 @@ export const databases: DatabaseService = {
   async write(name, bytes) {
     const file = fileOf(name);
     file.create({ intermediates: true });
-    for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-      // Writing blocks the JavaScript thread, so taps get a turn between slices.
-      file.write(bytes.slice(start, start + SLICE_BYTES), { append: true });
-      await new Promise((resolve) => setTimeout(resolve));
+    // A handle throws when the disk is full. On iOS, `file.write` with `append` would crash.
+    const handle = file.open();
+    try {
+      for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+        // Writing blocks the JavaScript thread, so taps get a turn between slices.
+        handle.writeBytes(bytes.slice(start, start + SLICE_BYTES));
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+    } finally {
+      handle.close();
     }
   },
 

@@ -7,7 +7,14 @@ import { mapsLink } from './maps-link';
 
 export const links: LinkService = {
   async dial(phone) {
-    await Linking.openURL(`tel:${phone}`);
+    const url = `tel:${phone}`;
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      // iOS asks before it calls, and reports Cancel as it would a missing dialler.
+      const cancelled = Platform.OS === 'ios' && (await Linking.canOpenURL(url));
+      if (!cancelled) throw error;
+    }
   },
   async openWebsite(url) {
     await openBrowserAsync(url);

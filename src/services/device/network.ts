@@ -4,6 +4,7 @@ import {
   type NetworkState,
   NetworkStateType,
 } from 'expo-network';
+import { shallow } from 'zustand/shallow';
 
 import type { Connection, NetworkService } from '../services';
 
@@ -19,7 +20,13 @@ function connectionOf(state: NetworkState): Connection {
 export const network: NetworkService = {
   connection: async () => connectionOf(await getNetworkStateAsync()),
   watch(onChange) {
-    const subscription = addNetworkStateListener((state) => onChange(connectionOf(state)));
+    // Android also reports each change in signal strength, which would redraw the screens.
+    let last: Connection | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      const connection = connectionOf(state);
+      if (!shallow(connection, last)) onChange(connection);
+      last = connection;
+    });
     return () => subscription.remove();
   },
 };

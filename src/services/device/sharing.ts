@@ -13,7 +13,7 @@ export const sharing: SharingService = {
   async shareFile({ name, mimeType, text }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    await file.write(text);
+    file.write(text);
     await shareAsync(file.uri, { mimeType, UTI: 'public.json', dialogTitle: name });
     return 'shared';
   },
