@@ -27,12 +27,16 @@ interface ResultListProps extends SearchResultsProps {
   readonly text: string;
 }
 
+/** About a phone's screen. A keystroke rewrites every row made, so the rest wait for a scroll. */
+const FIRST_ROWS = 11;
+
 function ResultList({ text, onPick }: ResultListProps): ReactElement {
   const { t } = useTranslation('search');
   const index = usePlaceIndex();
   const { cancel } = useSearchActions();
   const list = useRef<FlatList<number>>(null);
   const [revealedFor, setRevealedFor] = useState<string | null>(null);
+  const [scrolledFor, setScrolledFor] = useState<string | null>(null);
   // The first position stays, so that rows do not change places under a thumb.
   const origin = useOrigin()?.point;
   const [from, setFrom] = useState(origin);
@@ -40,6 +44,7 @@ function ResultList({ text, onPick }: ResultListProps): ReactElement {
   const findings = useFinder()(text);
   const { query, shown, hidden } = findings;
   const revealed = revealedFor === query && hidden.length > 0;
+  const rows = nearestFirst(index, revealed ? hidden : shown, query, from);
 
   useMarkersFollowing(query);
   // Indexes the names while the keyboard comes up, so that the first key need not wait.
@@ -49,6 +54,9 @@ function ResultList({ text, onPick }: ResultListProps): ReactElement {
   }, [index]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
+  const listAll = (): void => {
+    if (rows.length > FIRST_ROWS) setScrolledFor(query);
+  };
   const pick = (place: Place): void => {
     cancel();
     onPick(place);
@@ -72,14 +80,17 @@ function ResultList({ text, onPick }: ResultListProps): ReactElement {
       aria-label={t('results')}
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
-      data={nearestFirst(index, revealed ? hidden : shown, query, from)}
-      initialNumToRender={8}
+      data={scrolledFor === query ? rows : rows.slice(0, FIRST_ROWS)}
+      initialNumToRender={5}
       // By position, so that a keystroke rewrites the rows instead of building new ones.
       keyExtractor={(_, row) => String(row)}
       // A browser takes any scroll for a drag, even the one back to the top after a keystroke.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       maxToRenderPerBatch={4}
+      onEndReached={listAll}
+      onEndReachedThreshold={0}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && listAll()}
       ref={list}
       renderItem={({ item }) => <ListedPlace onPick={pick} place={index.places[item]} />}
       role="group"
