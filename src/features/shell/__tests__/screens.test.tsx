@@ -8,7 +8,10 @@ import { createKeyValue, createPosition } from '../../../../test/app/services';
 const AMBULANCE = TOWN_PROFILE.emergencyLines.find(({ id }) => id === 'ambulance').number;
 const DETAILS = `/place?id=${MAIN_HOSPITAL.id}`;
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 test('first launch leads to the nearest help, and on to every tab', async () => {
   const { links } = renderApp('/', {
@@ -19,7 +22,7 @@ test('first launch leads to the nearest help, and on to every tab', async () => 
   expect(await screen.findByText(/^You are in Ward \d+$/)).toBeOnTheScreen();
   expect((await screen.findAllByText(/^\d+ min$/)).length).toBeGreaterThan(2);
 
-  await press('button', /^SOS/);
+  await press('button', 'SOS: emergency numbers');
   await press('button', /^Call Ambulance/);
   expect(links.dial).toHaveBeenCalledWith(AMBULANCE);
   await press('button', 'Close');
