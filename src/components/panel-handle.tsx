@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     height: SIZE.touch,
     justifyContent: 'flex-end',
     marginBottom: -HANDLE_INSIDE,
-    marginTop: HANDLE_INSIDE - SIZE.touch,
+    marginTop: -SPACE.sm,
     paddingBottom: SPACE.xs,
     width: 144,
     zIndex: 1,

@@ -46,8 +46,8 @@ interface PanelProps {
   readonly children: ReactNode;
 }
 
-const LOW_HEIGHT = 64;
-const MOST_AT_REST = 0.62;
+const LOW_HEIGHT = 54;
+const MOST_OF_WINDOW_AT_REST = 0.46;
 const SETTLE_MS = 60;
 const GLIDE = { duration: MOTION_MS.calm, easing: Easing.out(Easing.cubic) };
 
@@ -74,7 +74,7 @@ export function Panel({
   if (chosen.contentKey !== contentKey) setChosen({ stop: 'rest', contentKey });
   const heights: Record<PanelStop, number> = {
     low: LOW_HEIGHT * textScale,
-    rest: Math.min(restHeight * textScale, room * MOST_AT_REST),
+    rest: Math.min(restHeight * textScale, windowHeight * MOST_OF_WINDOW_AT_REST, room),
     full: room,
   };
   const fixed = wide || filled;

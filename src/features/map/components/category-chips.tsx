@@ -10,6 +10,7 @@ import { SPACE } from '@/constants/theme';
 import { useFilter, usePlaceIndex } from '@/features/filter/hooks/use-filter';
 import { useFilterActions } from '@/features/filter/hooks/use-filter-actions';
 import { usePanelChoice } from '@/features/nearby/hooks/use-panel-choice';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 
@@ -17,13 +18,14 @@ import { useWording } from '@/hooks/use-wording';
 export function CategoryChips(): ReactElement {
   const { t } = useTranslation('map');
   const { scheme } = useTheme();
+  const { wide } = useLayout();
   const wording = useWording();
   const index = usePlaceIndex();
   const filter = useFilter();
   const { toggleCategory } = useFilterActions();
   const [, choose] = usePanelChoice();
   return (
-    <ChipRow aria-label={t('categories')} role="group" scrollInset={SPACE.md}>
+    <ChipRow aria-label={t('categories')} role="group" scrollInset={wide ? undefined : SPACE.md}>
       {CATEGORY_IDS.map((id) => (
         <Chip
           icon={CATEGORIES[id].icon}

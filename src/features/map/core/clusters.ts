@@ -19,6 +19,7 @@ const AROUND_SINGLE: Reach = { x: 62, y: 38 };
 const BETWEEN_SINGLES: Reach = { x: 32, y: 32 };
 /** A place under another marker looks this much further for a cluster before it leads one. */
 const COVERED_REACH_TIMES = 1.5;
+const MOST_ALONE = 3;
 const FEATURED_FROM_ZOOM = 13;
 const URGENT_APART_FROM_ZOOM = 15;
 const CLOSE_FROM_ZOOM = 17;
@@ -26,7 +27,7 @@ const CLOSE_FROM_ZOOM = 17;
 const OVERSCAN = 64;
 
 /**
- * Featured places stand alone where they have the room. Hospitals, police and fire come next: they
+ * The first featured places stand alone if they can. Hospitals, police and fire come next: they
  * cluster only with each other, and only while the map is far out. The other places gather in the
  * room that is left. The view plays no part, so a pan changes nothing.
  */
@@ -73,7 +74,7 @@ function clusterAt(
 
   const alone = grouping(BETWEEN_SINGLES, featured.length);
   const isAlone = new Uint8Array(points.ranks.length);
-  for (const place of zoom >= FEATURED_FROM_ZOOM ? featured : []) {
+  for (const place of zoom >= FEATURED_FROM_ZOOM ? featured.slice(0, MOST_ALONE) : []) {
     if (alone.near(place)) continue;
     alone.open([place]);
     isAlone[place] = 1;

@@ -1,5 +1,6 @@
 import { inPolygon, pointOf } from '@modules/city/geometry';
 import type { CityData, Locality, LonLat, Ward } from '@modules/city/model';
+import { plainSpelling } from '@modules/city/search/spelling';
 
 import type { City } from '@/hooks/use-city';
 
@@ -11,15 +12,18 @@ export interface StartArea {
 }
 
 export function startAreasOf({ localities, wards, wardAt, bounds }: City): StartArea[] {
+  // A locality is often mapped twice, and two rows that read the same would only puzzle.
+  const byName = new Map<string, StartArea>();
+  for (const locality of localities) {
+    const point = pointOf(locality);
+    const ward = wardAt(point);
+    if (ward || inPolygon(point, bounds.polygon))
+      byName.set(`${plainSpelling(locality.name)}\n${ward?.id}`, { locality, ward, point });
+  }
   return [
-    ...[...localities]
-      .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1))
-      .map((locality) => {
-        const point = pointOf(locality);
-        return { locality, ward: wardAt(point), point };
-      }),
+    ...[...byName].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, area]) => area),
     ...wards.map((ward) => ({ locality: null, ward, point: ward.labelPoint })),
-  ].filter(({ ward, point }) => ward !== null || inPolygon(point, bounds.polygon));
+  ];
 }
 
 /** The median of the places, which lies in town where the middle of the city's box may not. */

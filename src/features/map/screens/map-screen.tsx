@@ -3,14 +3,17 @@ import type { Place } from '@modules/city/model';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Panel, type PanelCover } from '@/components/panel';
+import { SPACE } from '@/constants/theme';
 import { useFilterLink } from '@/features/filter/hooks/use-filter-link';
 import { NearestHelp } from '@/features/nearby/components/nearest-help';
 import { useNearest } from '@/features/nearby/hooks/use-nearest';
 import { usePanelChoice } from '@/features/nearby/hooks/use-panel-choice';
 import { useIsSearching } from '@/features/search/hooks/use-search';
 import { useCity } from '@/hooks/use-city';
+import { useLayout } from '@/hooks/use-layout';
 
 import { MapCorners } from '../components/map-corners';
 import { MapSearch } from '../components/map-search';
@@ -32,14 +35,16 @@ export function MapScreen(): ReactElement {
   useFilterLink();
   const { t } = useTranslation('map');
   const { places } = useCity();
+  const { cramped } = useLayout();
+  const statusBar = useSafeAreaInsets().top;
   const { matches, wards, applyCount } = useFilterResult();
   const searching = useIsSearching();
   const [choice, choose] = usePanelChoice();
   const nearest = useNearest()?.map((row) => row.place);
   const [focus, setFocus] = useMapFocus(choice, nearest);
   const { selected, neighbours, select } = useSelection(matches);
-  const [top, setTop] = useState(LIKELY_TOOLBAR_REACH);
-  const [cover, setCover] = useState<PanelCover>({ left: 0, bottom: PANEL_HEIGHT });
+  const [top, setTop] = useState(statusBar + LIKELY_TOOLBAR_REACH);
+  const [cover, setCover] = useState<PanelCover>({ left: 0, bottom: PANEL_HEIGHT + SPACE.sm });
 
   const [fittedApply, setFittedApply] = useState(0);
   if (fittedApply !== applyCount) {
@@ -84,7 +89,8 @@ export function MapScreen(): ReactElement {
         label={t('panel.name')}
         onCover={setCover}
         restHeight={PANEL_HEIGHT}
-        top={top}
+        // With very large text the list needs the toolbar's room too.
+        top={cramped && !searching ? statusBar + SPACE.sm : top}
       >
         {searching && <MapSearch onPick={pickFromList} />}
         {!searching && selected && (

@@ -43,18 +43,27 @@ export function createLeafletMap(
   let { serial } = start;
   let zooming = false;
   let waiting: CameraMove | null = null;
+  let steering = false;
+
+  /** Leaflet also reports the end of a move that this one cuts short, which is no news to the app. */
+  function steer(change: () => void): void {
+    steering = true;
+    change();
+    steering = false;
+  }
 
   // Leaflet drops a move that comes while it zooms, so that one waits its turn.
   function move(camera: CameraMove): void {
     waiting = zooming ? camera : null;
     if (zooming) return;
     const options = camera.animated ? { duration: MOTION_MS.calm / 1000 } : { animate: false };
-    map.setView(latLngOf(camera.center), camera.zoom, options);
+    steer(() => map.setView(latLngOf(camera.center), camera.zoom, options));
   }
 
   map.on({
     zoomanim: () => (zooming = true),
     moveend() {
+      if (steering) return;
       zooming = false;
       if (waiting) return move(waiting);
       const { lng, lat } = map.getCenter();
@@ -64,8 +73,9 @@ export function createLeafletMap(
   });
 
   // A screen that is out of sight measures as nothing, and must come back as it was.
-  const fitContainer = (): void => void (container.clientHeight > 0 && map.invalidateSize());
-  const resizes = new ResizeObserver(fitContainer);
+  const resizes = new ResizeObserver(() => {
+    if (container.clientHeight > 0) steer(() => map.invalidateSize());
+  });
   resizes.observe(container);
 
   return {
