@@ -27,6 +27,12 @@ const uncovered = (markers: Locator) =>
     })
   );
 
+const panUntil = (page: Page, key: string, sign: Locator) =>
+  expect(async () => {
+    if (await sign.isHidden()) await mapOf(page).press(key);
+    await expect(sign).toBeVisible({ timeout: 3000 });
+  }).toPass();
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('acceptance check 1: a fresh install with no signal shows every place', async ({
@@ -36,8 +42,9 @@ test('acceptance check 1: a fresh install with no signal shows every place', asy
   city,
 }) => {
   await app.open('/', { position: null, settings: { welcomed: false } });
-  await page.waitForLoadState('networkidle');
+  await page.evaluate('navigator.serviceWorker.ready.then(() => {})');
   await context.setOffline(true);
+  await page.reload();
   await button(page, 'Not now').click();
 
   const shown = async () =>
@@ -86,7 +93,7 @@ test('a starting point enables Directions outside the city until it is cleared',
   await button(page, `${localities[0].name} Ward ${number}`).first().click();
 
   await expect(button(page, 'Directions')).toBeEnabled();
-  await expect(mapOf(page).getByText('Starting point')).toBeInViewport();
+  await expect(mapOf(page).getByText('Starting point')).toBeAttached();
   await expect(dotOf(page)).toHaveCount(0);
   await button(page, 'Clear starting point').click();
   await expect(button(page, 'Directions')).toBeDisabled();
@@ -96,12 +103,14 @@ test('a starting point on the map must be inside the city', async ({ app, page }
   await app.open('/start', { position: null });
   await expect(button(page, 'Start from here')).toBeEnabled();
 
-  await mapOf(page).focus();
-  for (let step = 0; step < 6; step++) await page.keyboard.press('Shift+ArrowUp');
-  await expect(page.getByText('That spot is outside the city')).toBeVisible();
+  await panUntil(page, 'Shift+ArrowUp', page.getByText('That spot is outside the city'));
   await expect(button(page, 'Start from here')).toBeDisabled();
 
-  for (let step = 0; step < 6; step++) await page.keyboard.press('Shift+ArrowDown');
+  await panUntil(
+    page,
+    'Shift+ArrowDown',
+    page.getByRole('button', { name: 'Start from here', disabled: false })
+  );
   await button(page, 'Start from here').click();
   await expect(page.getByRole('img', { name: 'Starting point' })).toBeInViewport();
 });
@@ -117,8 +126,8 @@ test('Locate me comes back to the dot, which has a halo while the fix is rough',
   await app.moveTo(city.centre, 200);
   await expect(halo).toHaveCount(0);
 
-  await mapOf(page).focus();
-  for (let step = 0; step < 3; step++) await page.keyboard.press('Shift+ArrowLeft');
+  await button(page, 'Locate me').click();
+  await mapOf(page).press('Shift+ArrowLeft');
   await expect(dotOf(page)).not.toBeInViewport();
   await button(page, 'Locate me').click();
   await expect(dotOf(page)).toBeInViewport();

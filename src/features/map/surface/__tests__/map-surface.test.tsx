@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { CityContext } from '@/hooks/use-city';
 import { ServicesContext } from '@/services/services-context';
 
 import { animateToRegion, injectJavaScript } from '../../../../../test/app/map-views';
@@ -42,9 +43,13 @@ async function show(Surface, changes = {}) {
   const files = createTileFiles();
   const services = createServices({ openTileFiles: () => files });
   const events = { onCameraChange: jest.fn(), onPinPress: jest.fn(), onGroundPress: jest.fn() };
+  const { profile, manifest } = services.bundledCity;
+  const city = { profile, meta: manifest, bounds: { bbox: SCENE.bbox } };
   const surface = (scene) => (
     <ServicesContext value={services}>
-      <Surface scene={{ ...SCENE, ...scene }} view={VIEW} {...events} />
+      <CityContext value={city}>
+        <Surface scene={{ ...SCENE, ...scene }} view={VIEW} {...events} />
+      </CityContext>
     </ServicesContext>
   );
   render(surface(changes));
