@@ -12,7 +12,7 @@ import { readCorrectionsFile } from '../corrections/corrections-file';
 import { defaultPublishedDir } from '../published-dir';
 import { readProfile } from '../read-profile';
 import { findProblems, type Problem } from './find-problems';
-import { importCity, type ImportedCity } from './import-city';
+import { importCity } from './import-city';
 import { findDrasticLosses, type PreviousRelease, readPreviousRelease } from './previous-release';
 import { publish } from './publish';
 
@@ -36,12 +36,6 @@ export interface BuildResult {
 function assignWards(places: readonly Place[], wards: readonly Ward[]): Place[] {
   const findWard = createWardFinder(wards);
   return places.map((place) => ({ ...place, wardId: findWard(pointOf(place))?.id ?? null }));
-}
-
-function sourceProblems({ streets, openWards }: ImportedCity): Problem {
-  const lines = openWards.map((ward) => `The outline of ${ward} has a gap, so it is left out.`);
-  if (streets.ways.length === 0) lines.unshift('There are no streets, so there will be no routes.');
-  return { title: 'Gaps in the sources', lines };
 }
 
 function refuseLosses(losses: readonly string[]): void {
@@ -90,7 +84,7 @@ export async function buildCity(options: BuildOptions): Promise<BuildResult> {
   const release = { city, streetGraph, basemap };
   const manifest = await publish(outDir, release, previous?.manifest.version ?? null);
   const problems = [
-    sourceProblems(imported),
+    { title: 'Gaps in the sources', lines: imported.gaps },
     { title: 'Corrections', lines: corrected.findings.map((finding) => finding.message) },
     ...findProblems(places),
   ];

@@ -19,7 +19,8 @@ export interface ImportedCity extends Omit<CityData, 'meta' | 'profile'> {
   readonly sources: DatasetMeta['sources'];
   readonly streets: StreetNetwork;
   readonly mapFeatures: readonly MapFeature[];
-  readonly openWards: readonly string[];
+  /** What the sources lack, in words for the report. */
+  readonly gaps: readonly string[];
 }
 
 export async function importCity(
@@ -41,6 +42,19 @@ export async function importCity(
     throw new Error(`The files in ${sourcesDir} hold no places inside ${profile.name.en}.`);
   }
 
+  const streets = readStreetNetwork(features);
+  const gaps = [
+    ...(streets.ways.length === 0 ? ['There are no streets, so there will be no routes.'] : []),
+    ...findOpenWards(features, bounds, wards, profile).map(
+      (ward) => `The outline of ${ward} has a gap, so the ward is left out.`
+    ),
+    ...sources
+      .filter((source) => !source.ownDate)
+      .map(
+        ({ path }) => `${basename(path)} has no timestamp, so its file date is shown as its age.`
+      ),
+  ];
+
   return {
     bounds,
     wards,
@@ -51,10 +65,10 @@ export async function importCity(
       date: source.date.toISOString().slice(0, 'YYYY-MM-DD'.length),
       placeCount: found.filter((entry) => entry.source === source).length,
     })),
-    streets: readStreetNetwork(features),
+    streets,
     mapFeatures: features.flatMap(({ tags, shapes }) =>
       isMapFeature(tags) ? shapes.map((geometry) => ({ tags, geometry })) : []
     ),
-    openWards: findOpenWards(features, bounds, wards, profile),
+    gaps,
   };
 }

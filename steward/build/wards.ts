@@ -30,7 +30,7 @@ function readNumber(tags: Tags, name: string): number | null {
 }
 
 function labelPointOf({ coordinates }: MultiPolygon): LonLat {
-  const poles = coordinates.map((rings) => polylabel(rings, LABEL_PRECISION_DEG));
+  const poles = coordinates.map((rings) => polylabel(rings as LonLat[][], LABEL_PRECISION_DEG));
   return roundPoint(poles.reduce((best, pole) => (pole.distance > best.distance ? pole : best)));
 }
 

@@ -2,7 +2,7 @@ import type { LonLat } from '@modules/city/model';
 
 /**
  * Positions by node id. A city has millions, and extracts list them in id order, so they go into
- * flat arrays at a fifth of a Map's memory. Only those that come out of order go into a Map.
+ * flat arrays, far smaller than a Map. Only those that come out of order go into a Map.
  */
 export class NodeStore {
   private readonly ids: number[] = [];

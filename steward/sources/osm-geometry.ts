@@ -28,15 +28,19 @@ export class OsmGeometry {
   }
 
   /** Null when a node is missing. */
-  lineOf(refs: readonly number[]): LonLat[] | null {
+  private lineOf(refs: readonly number[]): LonLat[] | null {
     const points = refs.map((ref) => this.nodes.get(ref));
     return points.includes(undefined) ? null : (points as LonLat[]);
   }
 
   /** The unbroken stretches of a way, of which an extract may lack some nodes. */
   stretchesOf(wayId: number): Stretch[] {
+    const all = this.wayRefs.get(wayId) ?? [];
+    const whole = this.lineOf(all);
+    if (whole?.length) return [{ refs: all, points: whole }];
+
     const stretches = [{ refs: [] as number[], points: [] as LonLat[] }];
-    for (const ref of this.wayRefs.get(wayId) ?? []) {
+    for (const ref of all) {
       const point = this.nodes.get(ref);
       if (point) {
         stretches[stretches.length - 1].refs.push(ref);

@@ -91,14 +91,12 @@ async function readFeatures(file: PbfFile, request: FeatureRequest): Promise<voi
     });
   });
 
-  const leavingWays = new Map<number, Tags>();
+  const ways = new Map<number, Tags>();
   await file.scan('way', ({ id, refs, tags }) => {
     if (refs.length < 2 || !refs.some((ref) => geometry.nodes.get(ref))) return;
     geometry.wayRefs.set(id, refs);
-    if (!tags) return;
-    const points = geometry.lineOf(refs);
-    if (!points && wants(tags)) leavingWays.set(id, tags);
-    else onFeature(wayFeature(id, tags, points ? [{ refs, points }] : []));
+    if (tags && wants(tags)) ways.set(id, tags);
+    else if (tags) onFeature(wayFeature(id, tags, []));
   });
 
   const areas: (Tagged & { outline: Members })[] = [];
@@ -114,10 +112,11 @@ async function readFeatures(file: PbfFile, request: FeatureRequest): Promise<voi
   });
 
   await geometry.complete(file, [
-    ...leavingWays.keys(),
+    ...ways.keys(),
     ...areas.flatMap(({ outline }) => refsOf(outline)),
   ]);
-  for (const [id, tags] of leavingWays) onFeature(wayFeature(id, tags, geometry.stretchesOf(id)));
+  // Shapes are made last: the less that is held during the scans, the less garbage V8 lets pile up.
+  for (const [id, tags] of ways) onFeature(wayFeature(id, tags, geometry.stretchesOf(id)));
   for (const { id, tags, outline } of areas) {
     onFeature({ id, tags, shapes: relationShapes(geometry, tags, outline) });
   }
