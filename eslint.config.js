@@ -115,20 +115,34 @@ module.exports = defineConfig([
     files: RUNS_ON_HERMES,
     ignores: TESTS,
     rules: {
+      'no-restricted-globals': ['error', 'SharedArrayBuffer', 'Atomics', 'FinalizationRegistry'],
       'no-restricted-properties': [
         'error',
         ...[
-          { property: 'toSorted' },
-          ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'difference', 'intersection'].map(
-            (property) => ({ property })
-          ),
+          ...[
+            'toSorted',
+            'toBase64',
+            'fromBase64',
+            'toHex',
+            'fromHex',
+            'getOrInsert',
+            'transfer',
+          ].map((property) => ({ property })),
+          { object: 'RegExp', property: 'escape' },
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
           { object: 'Array', property: 'fromAsync' },
           { object: 'Iterator' },
-          ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames'].map(
-            (property) => ({ object: 'Intl', property })
-          ),
+          ...[
+            'Segmenter',
+            'ListFormat',
+            'PluralRules',
+            'RelativeTimeFormat',
+            'DisplayNames',
+            'Locale',
+            'DurationFormat',
+            'supportedValuesOf',
+          ].map((property) => ({ object: 'Intl', property })),
         ].map((entry) => ({ ...entry, message: HERMES_LACKS })),
       ],
       'no-restricted-syntax': [
