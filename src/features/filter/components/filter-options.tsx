@@ -1,8 +1,10 @@
 import { type Choice, choicesOf, toggleChoice } from '@modules/city/filter/choices';
+import { MAX_QUERY_CHARS } from '@modules/city/filter/filter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchField } from '@/components/search-field';
 import { Segmented } from '@/components/segmented';
 import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
@@ -25,9 +27,14 @@ export function FilterOptions({ draft, counts }: FilterOptionsProps): ReactEleme
   const index = usePlaceIndex();
   const editDraft = useEditDraft();
   const [half, setHalf] = useState<Half>('types');
+  const [query, setQuery] = useState('');
 
   const onToggle = (choice: Choice): void =>
     editDraft((filter) => toggleChoice(index, filter, choice));
+  const turnTo = (value: Half): void => {
+    setHalf(value);
+    setQuery('');
+  };
   const labelOf = (value: Half, figure: number): string => {
     const name = t(`halves.${value}`);
     return figure > 0 ? t('withFigure', { name, figure }) : name;
@@ -36,12 +43,20 @@ export function FilterOptions({ draft, counts }: FilterOptionsProps): ReactEleme
   const [Quick, List] = half === 'types' ? [Requirements, TypeList] : [WardPicker, WardList];
   const sideBySide = wide && textScale < 1.3;
   const column = [styles.stack, sideBySide && styles.column];
+  const searching = query.trim() !== '';
+  // What a search finds must show above the keyboard.
+  const listFirst = searching && !sideBySide;
+  const quick = (
+    <View style={column}>
+      <Quick counts={counts} draft={draft} onToggle={onToggle} />
+    </View>
+  );
 
   return (
     <>
       <Segmented
         label={t('halves.label')}
-        onChange={setHalf}
+        onChange={turnTo}
         segments={[
           { value: 'types', label: labelOf('types', typeChoices.length) },
           { value: 'wards', label: labelOf('wards', draft.wardIds.length) },
@@ -49,12 +64,23 @@ export function FilterOptions({ draft, counts }: FilterOptionsProps): ReactEleme
         value={half}
       />
       <View style={[styles.half, sideBySide ? styles.columns : styles.stack]}>
+        {!listFirst && quick}
         <View style={column}>
-          <Quick counts={counts} draft={draft} onToggle={onToggle} />
+          <SearchField
+            label={t(`${half}.search`)}
+            maxLength={MAX_QUERY_CHARS}
+            onChangeText={setQuery}
+            value={query}
+          />
+          <List
+            counts={counts}
+            draft={draft}
+            key={String(searching)}
+            onToggle={onToggle}
+            query={query}
+          />
         </View>
-        <View style={column}>
-          <List counts={counts} draft={draft} onToggle={onToggle} />
-        </View>
+        {listFirst && quick}
       </View>
     </>
   );

@@ -8,3 +8,7 @@ export interface OptionListProps {
   readonly counts: OptionCounts;
   readonly onToggle: (choice: Choice) => void;
 }
+
+export interface SearchedListProps extends OptionListProps {
+  readonly query: string;
+}

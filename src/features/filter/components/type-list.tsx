@@ -1,4 +1,3 @@
-import { MAX_QUERY_CHARS } from '@modules/city/filter/filter';
 import { kindsIn } from '@modules/city/filter/place-index';
 import { CATEGORY_IDS, type CategoryId } from '@modules/city/model';
 import { searchKinds } from '@modules/city/search/search-options';
@@ -6,32 +5,26 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/group';
-import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 
 import { usePlaceIndex } from '../hooks/use-filter';
 import { CategoryRow } from './category-row';
-import type { OptionListProps } from './option-list-props';
+import type { SearchedListProps } from './option-list-props';
 import { OptionRow } from './option-row';
 
 /** The categories, which open into their kinds. A search opens every one that it finds. */
-export function TypeList({ draft, counts, onToggle }: OptionListProps): ReactElement {
+export function TypeList({ draft, counts, query, onToggle }: SearchedListProps): ReactElement {
   const { t } = useTranslation('filter');
   const { cramped } = useLayout();
   const wording = useWording();
   const index = usePlaceIndex();
-  const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Partial<Record<CategoryId, boolean>>>({});
   const found = searchKinds(index, query);
 
   const expand = (id: CategoryId, expanded: boolean): void =>
     setOpened((others) => ({ ...others, [id]: expanded }));
-  const search = (text: string): void => {
-    setQuery(text);
-    setOpened({});
-  };
 
   const rows = CATEGORY_IDS.flatMap((category) => {
     const kinds = kindsIn(index, category);
@@ -64,21 +57,11 @@ export function TypeList({ draft, counts, onToggle }: OptionListProps): ReactEle
     ];
   });
 
-  return (
-    <>
-      <SearchField
-        label={t('types.search')}
-        maxLength={MAX_QUERY_CHARS}
-        onChangeText={search}
-        value={query}
-      />
-      {rows.length > 0 ? (
-        <Group>{rows}</Group>
-      ) : (
-        <Text color="muted" live>
-          {t('types.none', { query })}
-        </Text>
-      )}
-    </>
+  return rows.length > 0 ? (
+    <Group>{rows}</Group>
+  ) : (
+    <Text color="muted" live>
+      {t('types.none', { query })}
+    </Text>
   );
 }

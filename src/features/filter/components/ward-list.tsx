@@ -1,16 +1,14 @@
-import { MAX_QUERY_CHARS } from '@modules/city/filter/filter';
 import { searchWards } from '@modules/city/search/search-options';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Group } from '@/components/group';
-import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { useCity } from '@/hooks/use-city';
 import { useWording } from '@/hooks/use-wording';
 
-import type { OptionListProps } from './option-list-props';
+import type { SearchedListProps } from './option-list-props';
 import { OptionRow } from './option-row';
 
 const FIRST_SCREEN_ROWS = 4;
@@ -18,11 +16,10 @@ const FIRST_SCREEN_ROWS = 4;
 const SHORT_LIST_ROWS = 60;
 const LOCALITIES_SHOWN = 2;
 
-export function WardList({ draft, counts, onToggle }: OptionListProps): ReactElement {
+export function WardList({ draft, counts, query, onToggle }: SearchedListProps): ReactElement {
   const { t } = useTranslation('filter');
   const wording = useWording();
   const { wards } = useCity();
-  const [query, setQuery] = useState('');
   const [maxRows, setMaxRows] = useState(SHORT_LIST_ROWS);
   const drawnRows = useDeferredValue(maxRows, FIRST_SCREEN_ROWS);
   const found = searchWards(wards, query, wording.ward(null));
@@ -30,12 +27,6 @@ export function WardList({ draft, counts, onToggle }: OptionListProps): ReactEle
 
   return (
     <>
-      <SearchField
-        label={t('wards.search')}
-        maxLength={MAX_QUERY_CHARS}
-        onChangeText={setQuery}
-        value={query}
-      />
       {listed.length > 0 ? (
         <Group>
           {listed.map(({ id, ward, localities }) => (

@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
-import { type ColorRole, SPACE } from '@/constants/theme';
+import { type ColorRole, RADIUS, SPACE } from '@/constants/theme';
 import { useCity } from '@/hooks/use-city';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
@@ -32,7 +32,6 @@ export interface WardFill {
 interface WardMapProps {
   /** The map is one picture to a screen reader, so its choices must also stand in a list. */
   readonly label: string;
-  readonly height?: number;
   /** Draws all wards about one size, where there are few enough for that to make them tappable. */
   readonly evenSizes?: boolean;
   readonly fillOf: (ward: Ward) => WardFill;
@@ -40,16 +39,11 @@ interface WardMapProps {
 }
 
 const MAX_EVEN_WARDS = 60;
+const HEIGHT = 288;
 const LABEL_WIDTH = 200;
 
 /** The city's wards, to tap. A tap on one that is too small to aim at zooms in on it first. */
-export function WardMap({
-  label,
-  height = 280,
-  evenSizes,
-  fillOf,
-  onPick,
-}: WardMapProps): ReactElement | null {
+export function WardMap({ label, evenSizes, fillOf, onPick }: WardMapProps): ReactElement | null {
   const { t } = useTranslation('filter');
   const theme = useTheme();
   const wording = useWording();
@@ -61,7 +55,7 @@ export function WardMap({
   const even = evenSizes && wards.length <= MAX_EVEN_WARDS;
   const drawing = even ? drawWardsEvenly(wards) : drawWardsToScale(wards);
   const zoomedOn = drawing.shapes.find((shape) => shape.ward === zoomedWard);
-  const view = viewOf(drawing, width, height, zoomedOn);
+  const view = viewOf(drawing, width, HEIGHT, zoomedOn);
   const labels = placeLabels(drawing, view, ({ ward }) =>
     ward.number === null ? wording.name(ward) : wording.number(ward.number)
   );
@@ -83,13 +77,13 @@ export function WardMap({
         onResponderRelease={onTap}
         onStartShouldSetResponder={() => true}
         role="img"
-        style={[styles.map, { height }]}
+        style={styles.map}
       >
         {width > 0 && (
           <View aria-hidden style={styles.picture}>
             <Svg
-              height={height}
-              viewBox={`${view.left} ${view.top} ${width / view.scale} ${height / view.scale}`}
+              height={HEIGHT}
+              viewBox={`${view.left} ${view.top} ${width / view.scale} ${HEIGHT / view.scale}`}
               width={width}
             >
               {drawing.shapes.map(({ ward, path }) => {
@@ -157,9 +151,17 @@ const SteadyLabel = memo(Label);
 const FIXED_TEXT = { fontSize: 12, lineHeight: LABEL_HEIGHT, position: 'absolute' } as const;
 
 const styles = StyleSheet.create({
-  map: { cursor: 'pointer', overflow: 'hidden', userSelect: 'none' },
+  // It reaches into its group's padding, since every point of width makes the wards larger.
+  map: {
+    cursor: 'pointer',
+    height: HEIGHT,
+    marginHorizontal: -SPACE.md,
+    borderRadius: RADIUS.group,
+    overflow: 'hidden',
+    userSelect: 'none',
+  },
   picture: { pointerEvents: 'none', position: 'absolute' },
   label: { ...FIXED_TEXT, textAlign: 'center', width: LABEL_WIDTH },
-  note: { ...FIXED_TEXT, bottom: SPACE.sm, left: 0 },
+  note: { ...FIXED_TEXT, bottom: SPACE.sm, left: SPACE.md },
   zoomOut: { position: 'absolute', right: 0, top: SPACE.sm },
 });

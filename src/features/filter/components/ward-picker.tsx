@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/group';
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { OptionListProps } from './option-list-props';
@@ -13,7 +12,6 @@ import { WardShortcuts } from './ward-shortcuts';
 export function WardPicker({ draft, counts, onToggle }: OptionListProps): ReactElement {
   const { t } = useTranslation('filter');
   const theme = useTheme();
-  const { wide } = useLayout();
   return (
     <>
       <Group>
@@ -26,7 +24,6 @@ export function WardPicker({ draft, counts, onToggle }: OptionListProps): ReactE
                   color: counts.of({ group: 'wardIds', id }) > 0 ? theme.actionTint : theme.surface,
                 }
           }
-          height={wide ? 340 : 264}
           label={t('wards.map')}
           onPick={({ id }) => onToggle({ group: 'wardIds', id })}
         />

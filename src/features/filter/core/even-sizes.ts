@@ -10,6 +10,7 @@ interface Extent extends Corner {
 const ROUNDS = 16;
 /** The share of its error that a ring makes up in one round. More would fold borders over. */
 const STEP = 0.4;
+const TENSION = 0.2;
 
 /** The area and the centre of a closed ring. */
 export function extentOf(ring: readonly Corner[]): Extent {
@@ -27,6 +28,17 @@ export function extentOf(ring: readonly Corner[]): Extent {
   return { area: Math.abs(twiceArea) / 2, x: x / (3 * twiceArea), y: y / (3 * twiceArea) };
 }
 
+/** Pulls a border taut like a soap film, since a compact shape is easier to hit than a spiky one. */
+function tighten(ring: readonly Corner[]): void {
+  const count = ring.length - 1;
+  for (let i = 1; i <= count; i++) {
+    const before = ring[i - 1];
+    const after = ring[(i + 1) % count];
+    ring[i].x += TENSION * ((before.x + after.x) / 2 - ring[i].x);
+    ring[i].y += TENSION * ((before.y + after.y) / 2 - ring[i].y);
+  }
+}
+
 /**
  * Moves the corners until the rings are about equal in area, with every border kept: the
  * rubber-sheet cartogram of Dougenik, Chrisman and Niemeyer. A small ring pushes all corners away,
@@ -34,6 +46,7 @@ export function extentOf(ring: readonly Corner[]): Extent {
  */
 export function evenOut(rings: readonly (readonly Corner[])[], corners: readonly Corner[]): void {
   for (let round = 0; round < ROUNDS; round++) {
+    rings.forEach(tighten);
     const extents = rings.map(extentOf).filter(({ area }) => area > 0);
     const meanArea = extents.reduce((sum, { area }) => sum + area, 0) / extents.length;
     const forces = extents.map(({ x, y, area }) => {

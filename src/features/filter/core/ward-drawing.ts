@@ -1,5 +1,5 @@
 import { bboxOf } from '@modules/city/geometry';
-import type { BBox, Ward } from '@modules/city/model';
+import type { BBox, LonLat, Ward } from '@modules/city/model';
 import { oncePer } from '@modules/city/once-per';
 import { toWorld } from '@modules/city/tile-grid';
 import type { MultiPolygon, Position } from 'geojson';
@@ -28,12 +28,14 @@ export interface WardDrawing {
 /** Makes a unit of the sheet at most a metre, so that paths can hold whole numbers. */
 const WORLD_UNITS = 40_000_000;
 /** How far an outline may stray from the border, as a share of the ward's size. */
-const TOLERANCE = 1 / 80;
+const TOLERANCE = { toScale: 1 / 80, even: 1 / 20 };
+/** The width of a drawing that is not to scale, over its height. */
+const EVEN_ASPECT = 1.18;
 
 type Outline = Corner[][][];
 
 /** Simplified outlines. Neighbours hold the very same corners, so their borders never part. */
-function outlinesOf(wards: readonly Ward[]): Outline[] {
+function outlinesOf(wards: readonly Ward[], tolerance: number): Outline[] {
   const [originX, originY] = toWorld(wards[0]?.labelPoint ?? [0, 0]);
   const corners = new Map<number, Corner>();
   const cornerAt = (position: Position): Corner => {
@@ -47,10 +49,18 @@ function outlinesOf(wards: readonly Ward[]): Outline[] {
   };
 
   const kept = new Set<Corner>();
+  const firstNeighbours = new Map<Corner, Corner[]>();
   const trace = (positions: Position[]): Corner[] => {
     const ring = positions.map(cornerAt);
-    for (const corner of simplify(ring, Math.sqrt(extentOf(ring).area) * TOLERANCE))
+    for (const corner of simplify(ring, Math.sqrt(extentOf(ring).area) * tolerance))
       kept.add(corner);
+    // Where borders meet, a corner has other neighbours in each ward.
+    for (let i = 1; i < ring.length; i++) {
+      const neighbours = [ring[i - 1], ring[i + 1] ?? ring[1]];
+      const first = firstNeighbours.get(ring[i]);
+      if (!first) firstNeighbours.set(ring[i], neighbours);
+      else if (!neighbours.every((corner) => first.includes(corner))) kept.add(ring[i]);
+    }
     return ring;
   };
   return wards
@@ -65,7 +75,7 @@ function largestPart(outline: Outline): Corner[][] {
 }
 
 function draw(wards: readonly Ward[], outlines: readonly Outline[]): WardDrawing {
-  const positionsOf = (part: Corner[][]): Position[][] =>
+  const positionsOf = (part: Corner[][]): LonLat[][] =>
     part.map((ring) => ring.map(({ x, y }) => [Math.round(x), Math.round(y)]));
   const shapes = outlines.map((outline, i): WardShape => {
     const coordinates = outline.map(positionsOf);
@@ -82,12 +92,17 @@ function draw(wards: readonly Ward[], outlines: readonly Outline[]): WardDrawing
   return { shapes, box: bboxOf(shapes.flatMap((shape) => shape.polygon.coordinates.flat(2))) };
 }
 
-export const drawWardsToScale = oncePer((wards: readonly Ward[]) => draw(wards, outlinesOf(wards)));
+export const drawWardsToScale = oncePer((wards: readonly Ward[]) =>
+  draw(wards, outlinesOf(wards, TOLERANCE.toScale))
+);
 
 /** All about one size and among their true neighbours, so that none is harder to tap. */
 export const drawWardsEvenly = oncePer((wards: readonly Ward[]) => {
-  const outlines = outlinesOf(wards);
+  const outlines = outlinesOf(wards, TOLERANCE.even);
   const rings = outlines.map((outline) => largestPart(outline)[0]);
-  evenOut(rings, [...new Set(outlines.flat(3))]);
+  const corners = [...new Set(outlines.flat(3))];
+  evenOut(rings, corners);
+  const [minX, minY, maxX, maxY] = bboxOf(corners.map(({ x, y }) => [x, y]));
+  for (const corner of corners) corner.x *= (EVEN_ASPECT * (maxY - minY)) / (maxX - minX);
   return draw(wards, outlines);
 });

@@ -22,7 +22,10 @@ export interface WardLabel {
 }
 
 export const LABEL_HEIGHT = 16;
+const LABEL_INK_HEIGHT = 12;
 const LABEL_CHAR_WIDTH = 7;
+/** How far up or down a label may move to clear another, as long names often must. */
+const LABEL_NUDGES = [0, -6, 6, -12, 12, -18, 18];
 const MARGIN = 8;
 /** A tap this close to a ward's middle picks it even from outside the city. */
 const REACH = 32;
@@ -44,7 +47,7 @@ export function viewOf(
   return { width, height, scale, left: x - width / 2 / scale, top: y - height / 2 / scale };
 }
 
-export function middleOnScreen({ left, top, scale }: WardView, { middle }: WardShape): Position {
+function middleOnScreen({ left, top, scale }: WardView, { middle }: WardShape): Position {
   return [(middle[0] - left) * scale, (middle[1] - top) * scale];
 }
 
@@ -60,10 +63,11 @@ export function shapeAt(
   const point = [view.left + x / view.scale, view.top + y / view.scale];
   const gapTo = ({ middle }: WardShape): number =>
     Math.hypot(middle[0] - point[0], middle[1] - point[1]) * view.scale;
-  return (
-    shapes.find((shape) => inPolygon(point, shape.polygon)) ??
-    shapes.filter((shape) => gapTo(shape) <= REACH).sort((a, b) => gapTo(a) - gapTo(b))[0]
-  );
+  const nearest = shapes.reduce((a, b) => (gapTo(b) < gapTo(a) ? b : a));
+  // A narrow ward's label overhangs its borders, and the label is what people aim at.
+  if (isTappable(view, nearest) && gapTo(nearest) <= MIN_TAPPABLE_SIZE / 2) return nearest;
+  const under = shapes.find((shape) => inPolygon(point, shape.polygon));
+  return under ?? (gapTo(nearest) <= REACH ? nearest : undefined);
 }
 
 /** Labels for the wards that have room for one. */
@@ -75,16 +79,22 @@ export function placeLabels(
   const halfWidthOf = (text: string): number => (text.length * LABEL_CHAR_WIDTH) / 2;
   const labels: WardLabel[] = [];
   for (const shape of shapes) {
-    const [middleX, y] = middleOnScreen(view, shape);
-    const inView = Math.min(middleX, y, view.width - middleX, view.height - y) >= MARGIN;
+    const [middleX, middleY] = middleOnScreen(view, shape);
+    const inView =
+      Math.min(middleX, middleY, view.width - middleX, view.height - middleY) >= MARGIN;
     if (!inView || shape.size * view.scale < MIN_LABELLED_SIZE) continue;
     const text = textOf(shape);
     const half = halfWidthOf(text);
     const x = Math.max(half, Math.min(view.width - half, middleX));
-    const collides = (other: WardLabel): boolean =>
-      Math.abs(other.y - y) < LABEL_HEIGHT &&
-      Math.abs(other.x - x) < half + halfWidthOf(other.text);
-    if (!labels.some(collides)) labels.push({ shape, text, x, y });
+    const fits = (y: number): boolean =>
+      inPolygon([shape.middle[0], view.top + y / view.scale], shape.polygon) &&
+      labels.every(
+        (other) =>
+          Math.abs(other.y - y) >= LABEL_INK_HEIGHT ||
+          Math.abs(other.x - x) >= half + halfWidthOf(other.text)
+      );
+    const y = LABEL_NUDGES.map((nudge) => middleY + nudge).find(fits);
+    if (y !== undefined) labels.push({ shape, text, x, y });
   }
   return labels;
 }

@@ -14,7 +14,8 @@ export function useShareFilter(): (filter: Filter) => void {
   const index = usePlaceIndex();
   const toast = useToast();
   return (filter) => {
-    sharing.shareText(`${createURL('/')}?${writeFilterLink(index, filter)}`).then(
+    const link = new URL(`?${writeFilterLink(index, filter)}`, createURL('/'));
+    sharing.shareText(link.href).then(
       (outcome) => outcome === 'copied' && toast(t('linkCopied')),
       () => toast(t('shareFailed'), 'danger')
     );
