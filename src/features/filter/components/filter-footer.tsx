@@ -20,7 +20,7 @@ interface FilterFooterProps {
   readonly children: ReactNode;
 }
 
-const HELP_SHARE_OF_SCREEN = 0.22;
+const HELP_SHARE_OF_SCREEN = 0.28;
 
 /** Always in view: the live count, and at zero the reason and the ways out. */
 export function FilterFooter({

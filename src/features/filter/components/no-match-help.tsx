@@ -31,7 +31,7 @@ interface NoMatchHelpProps {
 export function NoMatchHelp({ filter, onChange, compact }: NoMatchHelpProps): ReactElement {
   const { t } = useTranslation('filter');
   const wording = useWording();
-  const { gutter } = useLayout();
+  const { gutter, cramped } = useLayout();
   const { summaryOf } = useChoiceNames();
   const index = usePlaceIndex();
   const statusOf = useOpenStatus();
@@ -43,12 +43,12 @@ export function NoMatchHelp({ filter, onChange, compact }: NoMatchHelpProps): Re
       {loosening && (
         <Group>
           <Row
-            leading={<Icon color="action" glyph={dropIcon} />}
+            leading={!cramped && <Icon color="action" glyph={dropIcon} />}
             onPress={() => onChange(loosening.filter)}
             subtitle={t('noMatch.gives', { count: loosening.count })}
             title={t('noMatch.drop', { names: summaryOf(loosening.dropped) })}
             titleColor="action"
-            trailing={<Icon color="muted" glyph={chevronIcon} />}
+            trailing={!cramped && <Icon color="muted" glyph={chevronIcon} />}
           />
         </Group>
       )}

@@ -17,8 +17,8 @@ interface OptionRowProps {
   readonly detail?: string;
   readonly count: number;
   readonly checked: boolean;
-  /** Indents a kind under its category and shows its icon, where there is room. */
-  readonly nested?: boolean;
+  /** Gives the name the whole line. */
+  readonly cramped: boolean;
   readonly onToggle: (choice: Choice) => void;
 }
 
@@ -30,10 +30,11 @@ export const OptionRow = memo(function OptionRow({
   detail,
   count,
   checked,
-  nested,
+  cramped,
   onToggle,
 }: OptionRowProps): ReactElement {
-  const { t } = useTranslation('filter');
+  const { t } = useTranslation(['filter', 'common']);
+  const nested = group === 'subtypes' && !cramped;
   return (
     <Row
       aria-checked={checked}
@@ -47,11 +48,11 @@ export const OptionRow = memo(function OptionRow({
       onPress={() => onToggle({ group, id })}
       role="checkbox"
       style={nested && styles.nested}
-      subtitle={detail}
+      subtitle={cramped ? `${t('common:places', { count })}\n${detail ?? ''}`.trim() : detail}
       title={name}
       titleColor={count > 0 || checked ? 'text' : 'muted'}
       titleVariant={group === 'wardIds' ? 'strong' : 'body'}
-      trailing={<OptionCount count={count} />}
+      trailing={!cramped && <OptionCount count={count} />}
     />
   );
 });

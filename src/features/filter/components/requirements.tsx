@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
 import { Text } from '@/components/text';
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 
 import { useChoiceNames } from '../hooks/use-choice-names';
@@ -62,6 +62,11 @@ export function Requirements({ draft, counts, onToggle }: OptionListProps): Reac
           </Text>
         )}
       </View>
+      {wide && (
+        <Text heading={2} style={styles.also} variant="caption">
+          {t('types.also')}
+        </Text>
+      )}
       {chipsFor(t('types.also'), FACTS)}
       {draft.openNow && (
         <Text color="muted" variant="small">
@@ -100,5 +105,6 @@ const OptionChip = memo(function OptionChip({
 });
 
 const styles = StyleSheet.create({
+  also: { marginTop: SPACE.md },
   services: { justifyContent: 'center', minHeight: SIZE.touch },
 });

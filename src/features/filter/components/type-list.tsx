@@ -46,11 +46,11 @@ export function TypeList({ draft, counts, query, onToggle }: SearchedListProps):
         <OptionRow
           checked={whole || draft.subtypes.includes(id)}
           count={counts.of({ group: 'subtypes', id })}
+          cramped={cramped}
           group="subtypes"
           id={id}
           key={`${category}/${id}`}
           name={wording.kind(id)}
-          nested={!cramped}
           onToggle={onToggle}
         />
       )),

@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { Group } from '@/components/group';
 import { Text } from '@/components/text';
 import { useCity } from '@/hooks/use-city';
+import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 
 import type { SearchedListProps } from './option-list-props';
@@ -18,6 +19,7 @@ const LOCALITIES_SHOWN = 2;
 
 export function WardList({ draft, counts, query, onToggle }: SearchedListProps): ReactElement {
   const { t } = useTranslation('filter');
+  const { cramped } = useLayout();
   const wording = useWording();
   const { wards } = useCity();
   const [maxRows, setMaxRows] = useState(SHORT_LIST_ROWS);
@@ -33,6 +35,7 @@ export function WardList({ draft, counts, query, onToggle }: SearchedListProps):
             <OptionRow
               checked={draft.wardIds.includes(id)}
               count={counts.of({ group: 'wardIds', id })}
+              cramped={cramped}
               detail={
                 ward
                   ? localities.slice(0, LOCALITIES_SHOWN).map(wording.name).join(', ')

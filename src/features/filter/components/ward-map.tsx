@@ -32,6 +32,7 @@ export interface WardFill {
 interface WardMapProps {
   /** The map is one picture to a screen reader, so its choices must also stand in a list. */
   readonly label: string;
+  readonly height?: number;
   /** Draws all wards about one size, where there are few enough for that to make them tappable. */
   readonly evenSizes?: boolean;
   readonly fillOf: (ward: Ward) => WardFill;
@@ -39,11 +40,16 @@ interface WardMapProps {
 }
 
 const MAX_EVEN_WARDS = 60;
-const HEIGHT = 288;
 const LABEL_WIDTH = 200;
 
 /** The city's wards, to tap. A tap on one that is too small to aim at zooms in on it first. */
-export function WardMap({ label, evenSizes, fillOf, onPick }: WardMapProps): ReactElement | null {
+export function WardMap({
+  label,
+  height = 288,
+  evenSizes,
+  fillOf,
+  onPick,
+}: WardMapProps): ReactElement | null {
   const { t } = useTranslation('filter');
   const theme = useTheme();
   const wording = useWording();
@@ -55,7 +61,7 @@ export function WardMap({ label, evenSizes, fillOf, onPick }: WardMapProps): Rea
   const even = evenSizes && wards.length <= MAX_EVEN_WARDS;
   const drawing = even ? drawWardsEvenly(wards) : drawWardsToScale(wards);
   const zoomedOn = drawing.shapes.find((shape) => shape.ward === zoomedWard);
-  const view = viewOf(drawing, width, HEIGHT, zoomedOn);
+  const view = viewOf(drawing, width, height, zoomedOn);
   const labels = placeLabels(drawing, view, ({ ward }) =>
     ward.number === null ? wording.name(ward) : wording.number(ward.number)
   );
@@ -77,13 +83,13 @@ export function WardMap({ label, evenSizes, fillOf, onPick }: WardMapProps): Rea
         onResponderRelease={onTap}
         onStartShouldSetResponder={() => true}
         role="img"
-        style={styles.map}
+        style={[styles.map, { height }]}
       >
         {width > 0 && (
           <View aria-hidden style={styles.picture}>
             <Svg
-              height={HEIGHT}
-              viewBox={`${view.left} ${view.top} ${width / view.scale} ${HEIGHT / view.scale}`}
+              height={height}
+              viewBox={`${view.left} ${view.top} ${width / view.scale} ${height / view.scale}`}
               width={width}
             >
               {drawing.shapes.map(({ ward, path }) => {
@@ -154,7 +160,6 @@ const styles = StyleSheet.create({
   // It reaches into its group's padding, since every point of width makes the wards larger.
   map: {
     cursor: 'pointer',
-    height: HEIGHT,
     marginHorizontal: -SPACE.md,
     borderRadius: RADIUS.group,
     overflow: 'hidden',
