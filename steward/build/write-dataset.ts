@@ -31,7 +31,8 @@ export function writeDataset(path: string, city: CityData, streetGraph: Uint8Arr
   };
   const database = new Database(path);
   try {
-    database.exec(`BEGIN; ${DATASET_SCHEMA}`);
+    // A browser copies the dataset page by page at first launch, which is slow with small pages.
+    database.exec(`PRAGMA page_size = 32768; BEGIN; ${DATASET_SCHEMA}`);
     for (const table of DATASET_TABLES) insertRows(database, table, rows[table]);
     database.exec('COMMIT');
   } finally {
