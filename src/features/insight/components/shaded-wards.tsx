@@ -48,7 +48,7 @@ export function ShadedWards({ tallies, onPick }: ShadedWardsProps): ReactElement
             <View style={[styles.swatch, { borderColor: theme.outline }]}>
               <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.action, opacity }]} />
             </View>
-            <Text color="muted" variant="narrow">
+            <Text color="muted" variant="tiny">
               {least === most ? number(most) : `${number(least)}–${number(most)}`}
             </Text>
           </View>
