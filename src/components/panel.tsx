@@ -7,18 +7,13 @@ import {
   useState,
 } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_MS, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
+import { GlidingView } from './motion';
 import { HANDLE_INSIDE, PANEL_STOPS, PanelHandle, type PanelStop } from './panel-handle';
 
 /** How far the panel reaches into its parent, from the left and from the bottom. */
@@ -49,7 +44,6 @@ interface PanelProps {
 const LOW_HEIGHT = 54;
 const MOST_OF_WINDOW_AT_REST = 0.46;
 const SETTLE_MS = 60;
-const GLIDE = { duration: MOTION_MS.calm, easing: Easing.out(Easing.cubic) };
 
 /** The rounded panel over a map: at the bottom with three heights, or at the side of a wide screen. */
 export function Panel({
@@ -80,10 +74,7 @@ export function Panel({
   const fixed = wide || filled;
   const target = heights[fixed ? 'full' : chosen.stop];
 
-  const limit = useSharedValue(target);
-  const limited = useAnimatedStyle(() => ({ maxHeight: limit.get() }));
-  useEffect(() => limit.set(withTiming(target, GLIDE)), [limit, target, chosen]);
-
+  const [dragHeight, setDragHeight] = useState<number | null>(null);
   const shownHeight = useRef(0);
   const heightAtGrab = useRef(0);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -106,7 +97,10 @@ export function Panel({
   const report = useEffectEvent(onCover);
   useEffect(() => report({ left: coverLeft, bottom: coverBottom }), [coverLeft, coverBottom]);
 
-  const moveTo = (stop: PanelStop): void => setChosen({ stop, contentKey });
+  const moveTo = (stop: PanelStop): void => {
+    setChosen({ stop, contentKey });
+    setDragHeight(null);
+  };
   const drop = (rise: number): void => {
     const gap = (stop: PanelStop): number => Math.abs(heights[stop] - heightAtGrab.current - rise);
     // A short pull is enough: only the stops in its direction are candidates.
@@ -129,7 +123,7 @@ export function Panel({
         <PanelHandle
           canGrow={settledHeight >= heights.rest - 1}
           onDrag={(rise) =>
-            limit.set(Math.min(room, Math.max(heights.low, heightAtGrab.current + rise)))
+            setDragHeight(Math.min(room, Math.max(heights.low, heightAtGrab.current + rise)))
           }
           onDrop={drop}
           onGrab={() => (heightAtGrab.current = shownHeight.current)}
@@ -137,17 +131,18 @@ export function Panel({
           stop={chosen.stop}
         />
       )}
-      <Animated.View
+      <GlidingView
+        held={dragHeight !== null}
+        maxHeight={dragHeight ?? target}
         onLayout={measurePanel}
         style={[
           styles.panel,
           filled && !wide && styles.filled,
           { backgroundColor: theme.surface, borderColor: theme.border },
-          limited,
         ]}
       >
         {children}
-      </Animated.View>
+      </GlidingView>
     </View>
   );
 }

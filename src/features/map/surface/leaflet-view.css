@@ -12,8 +12,28 @@
   outline-offset: -3px;
 }
 
+/*
+ * The dark map shows how far each colour is from the tiles' ground, so roads and names both come out
+ * lighter than the land. That gives opposite hues, which the pane turns back.
+ */
+.map-frame.dark .map-tile:not(:empty) {
+  background: #e8edf0;
+  isolation: isolate;
+}
+
+.map-frame.dark .map-tile img {
+  mix-blend-mode: difference;
+}
+
+.map-frame.dark .map-tile:not(:empty)::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  background: rgb(90 68 50 / 20%);
+}
+
 .map-frame.dark .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) brightness(2.1) contrast(0.88) brightness(0.78);
+  filter: hue-rotate(180deg) brightness(2.5) brightness(0.72);
 }
 
 .map-tile {
