@@ -52,9 +52,7 @@ export function PlaceRow({
       <Touchable onPress={onPress} style={styles.main}>
         {!hideKind && !cramped && <KindDisc kind={kindOf(place.subtype)} />}
         <View style={styles.words}>
-          <Text numberOfLines={cramped ? undefined : 2} variant="strong">
-            {name}
-          </Text>
+          <Text variant="strong">{name}</Text>
           <PlaceFacts facts={facts} labelUnknown={labelUnknown} place={place} />
           {cramped && figure ? (
             <Text variant="label">{[figure, figureNote].filter(Boolean).join(' · ')}</Text>

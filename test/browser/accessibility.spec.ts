@@ -27,6 +27,8 @@ function clippedTexts(): string[] {
     for (let box: Element | null = holder; box; box = box.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(box);
       const edge = box.getBoundingClientRect();
+      // Text for screen readers alone is kept in a box of one pixel.
+      if (edge.height === 1) break;
       scrollsX ||= /auto|scroll/.test(overflowX);
       scrollsY ||= /auto|scroll/.test(overflowY);
       const cutX =

@@ -29,7 +29,7 @@ export async function tour(
 
   await stop('first-launch', button(common.position.allow));
   await button(common.position.allow).click();
-  await stop('map', page.getByText(/[\d०-९] (min|मिनेट)$/).first());
+  await stop('map', page.getByText(/[\d०-९] (min|मिनेट)/).first());
 
   await button(words.nearby.sos.label).click();
   await stop('sos', page.getByRole('dialog'));
