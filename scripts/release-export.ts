@@ -1,5 +1,4 @@
 import { readFile, rm } from 'node:fs/promises';
-import path from 'node:path';
 
 import { filesIn } from './files-in';
 import { runExpo } from './processes';

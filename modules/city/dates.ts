@@ -5,28 +5,29 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const YEAR = '(20[0-5]\\d)';
 const MONTH = `(${MONTHS.join('|')})[a-z]{0,6}`;
 
-const ISO_DATE = new RegExp(`^${YEAR}(?:-\\d\\d){0,2}$`);
-const ISO_DATE_IN_TEXT = new RegExp(`\\b${YEAR}(?:-\\d\\d){0,2}\\b`);
+const YEAR_FIRST_DATE = new RegExp(`\\b${YEAR}(?:[-/.]\\d{1,2}){0,2}(?!\\d)`);
 const WORDED_DATE = new RegExp(
   `\\b(?:(\\d{1,2})[ -])?${MONTH}(?:[ .-]{1,2}(\\d{1,2}))?[ ,-]{1,3}${YEAR}\\b`,
   'i'
 );
 const FIELD_VISIT = /field|survey|visit/i;
 
-/** The text, if it is a real `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
-function readIsoDate(text: string): string | null {
-  if (!ISO_DATE.test(text)) return null;
+/** `parts` is `[year, month?, day?]`. Returns null if they are not a valid calendar date. */
+function formatIsoDate(parts: readonly string[]): string | null {
+  const text = parts.map((part) => part.padStart(2, '0')).join('-');
   const date = new Date(text);
   return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(text) ? text : null;
 }
 
 function findDate(text: string): string | null {
   const worded = WORDED_DATE.exec(text);
-  if (!worded) return readIsoDate(ISO_DATE_IN_TEXT.exec(text)?.[0] ?? '');
+  if (!worded) {
+    const numeric = YEAR_FIRST_DATE.exec(text);
+    return numeric && formatIsoDate(numeric[0].split(/[-/.]/));
+  }
   const [, dayBefore, monthName, day = dayBefore, year] = worded;
   const month = String(MONTHS.indexOf(monthName.toLowerCase()) + 1);
-  const parts = day ? [year, month, day] : [year, month];
-  return readIsoDate(parts.map((part) => part.padStart(2, '0')).join('-'));
+  return formatIsoDate(day ? [year, month, day] : [year, month]);
 }
 
 /** When someone last checked the place on the ground. The date of aerial imagery is not that. */

@@ -6,6 +6,7 @@ import { readVerifiedDate } from '../dates';
 it.each([
   { raw: 'Survey, 3 March 2019', expected: '2019-03-03' },
   { raw: 'field visit October 2016', expected: '2016-10' },
+  { raw: 'survey 2019/5/06', expected: '2019-05-06' },
   { raw: 'Bing 2019;survey', expected: null },
   { raw: 'survey 2019-02-30', expected: null },
   { raw: 'field survey 2075', expected: null },
