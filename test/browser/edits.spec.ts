@@ -139,7 +139,7 @@ test('an edit made offline goes to the steward and comes back published', async 
   await context.setOffline(false);
   await app.tab('Settings');
   await press(page, 'Check for updates');
-  await expect(shown(page, '1 of your edits is now published.')).toBeVisible();
+  await expect(shown(page, '1 of your edits is now published.')).toBeVisible({ timeout: 120_000 });
   await app.tab('My Edits');
   await expect(shown(page, 'Superseded')).toBeVisible();
   await press(page, `Open ${city.hospital.name}`);

@@ -130,7 +130,7 @@ export function EditEntry({ edit, published }: EditEntryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  entry: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: 12 },
+  entry: { gap: SPACE.xs, paddingTop: 12 },
   spread: {
     alignItems: 'center',
     columnGap: SPACE.sm,

@@ -12,11 +12,13 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { SPACE } from '@/constants/theme';
 import { useCity } from '@/hooks/use-city';
+import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 
 /** The name, category, ward and position, which only the steward can change. */
 export function FixedFacts({ place }: PlaceProps): ReactElement {
   const { t } = useTranslation('edits');
+  const { cramped } = useLayout();
   const wording = useWording();
   const ward = wording.ward(useCity().wardById.get(place.wardId ?? ''));
   const position = wording.digits(`${place.lat.toFixed(5)}, ${place.lon.toFixed(5)}`);
@@ -24,7 +26,7 @@ export function FixedFacts({ place }: PlaceProps): ReactElement {
     <View style={styles.facts}>
       <Group>
         <Row
-          leading={<KindDisc kind={kindOf(place.subtype)} />}
+          leading={!cramped && <KindDisc kind={kindOf(place.subtype)} />}
           subtitle={`${wording.category(place.category)} · ${wording.kind(place.subtype)} · ${ward}\n${position}`}
           title={wording.place(place)}
           trailing={<Icon color="muted" glyph={lockIcon} size={20} />}

@@ -32,7 +32,7 @@ export function PlaceEdits({ edits }: PlaceEditsProps): ReactElement {
   const place = published ?? remembered;
   const name = wording.place(place);
   const kind = wording.kind(place.subtype);
-  const disc = <KindDisc kind={kindOf(place.subtype)} />;
+  const disc = !cramped && <KindDisc kind={kindOf(place.subtype)} />;
 
   return (
     <Group>

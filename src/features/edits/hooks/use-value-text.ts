@@ -14,8 +14,9 @@ export function useValueText(field: EditableField): (value: FieldValue) => strin
     if (typeof value === 'boolean') return t(value ? 'list.yes' : 'list.notMarked');
     if (!value?.length) return t('list.none');
     if (typeof value === 'string') return value;
-    return value
-      .map((entry) => (field === 'phones' ? formatPhone(entry, profile) : service(entry)))
-      .join(', ');
+    // One phone per line: a narrow screen would otherwise wrap a number at its hyphen.
+    return field === 'phones'
+      ? value.map((phone) => formatPhone(phone, profile)).join('\n')
+      : value.map(service).join(', ');
   };
 }
