@@ -1,6 +1,6 @@
 import type { Language } from '@modules/city/model';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import { Text } from '@/components/text';
@@ -16,6 +16,8 @@ import { coordinateOf } from './native-region';
 /** More than any pin has parts. */
 const LAYER_GAP = 10;
 const CAPTION_HEIGHT = 22;
+/** On iOS, react-native-maps loads the `image` prop through `RCTBridge`, which is nil in bridgeless mode. */
+const IMAGE_AS_CHILD = Platform.OS === 'ios';
 
 interface NativePinProps {
   readonly pin: MapPin;
@@ -23,23 +25,32 @@ interface NativePinProps {
   readonly onPress: () => void;
 }
 
-/** Images, since markers made of views vanish or clip. Android takes `anchor`, iOS `centerOffset`. */
+/** Android clips or drops view markers, so it uses `image`. Android reads `anchor`, iOS `centerOffset`. */
 export function NativePin({ pin, language, onPress }: NativePinProps): ReactElement[] {
   const { markerImage } = useServices();
-  return markerImagesOf(pin.look, useTheme(), language).map(({ name, offset, width }, level) => (
+  const images = markerImagesOf(pin.look, useTheme(), language);
+  return images.map(({ name, offset, width, height }, level) => (
     <Marker
       accessibilityLabel={level === 0 ? pin.label : undefined}
       anchor={{ x: 0.5 - offset / width, y: 0.5 }}
       centerOffset={{ x: offset, y: 0 }}
       coordinate={coordinateOf(pin.point)}
-      image={markerImage(name)}
-      // iOS would crop a new image to the size of the old one, so each image gets a new marker.
+      image={IMAGE_AS_CHILD ? undefined : markerImage(name)}
+      // A marker on iOS never shrinks to fit a new image, so each image gets a new marker.
       key={`${name} ${offset}`}
       onPress={onPress}
       stopPropagation
       tracksViewChanges={false}
       zIndex={pinLayer(pin.look) * LAYER_GAP + level}
-    />
+    >
+      {IMAGE_AS_CHILD && (
+        <Image
+          alt={level === 0 ? pin.label : undefined}
+          source={markerImage(name)}
+          style={{ height, width }}
+        />
+      )}
+    </Marker>
   ));
 }
 
