@@ -9,8 +9,10 @@ import { expect, test as base } from './fixtures';
 
 const NOTE = 'Use the side gate';
 
-/** Enough that SQLite has to write to its file before the transaction commits. */
-const GROW_SQL = 'UPDATE places SET address = hex(zeroblob(400)) WHERE rowid <= 1000';
+// Pads the dataset past SQLite's page cache, so that pages reach the file before the commit.
+// Large pages reduce the write count, since writes are slow in an incognito context.
+const GROW_SQL = `UPDATE places SET address = hex(zeroblob(400)) WHERE rowid <= 1000;
+  PRAGMA page_size = 65536; VACUUM`;
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const goTo = (page: Page, name: string) => page.getByRole('tab', { name }).click();

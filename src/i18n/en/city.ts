@@ -2,6 +2,7 @@ export const city = {
   opening: {
     title: 'Getting the places ready',
     body: 'This takes a moment. The emergency numbers work now.',
+    timedOut: 'This is taking long. The first visit needs a connection.',
   },
   failed: {
     title: 'The places could not be opened',

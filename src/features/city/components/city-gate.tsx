@@ -15,8 +15,11 @@ import { useServices } from '@/services/services-context';
 
 import { cityStoreOf } from '../storage/city-store';
 
-/** Most launches are over by then. Drawing a page for them would only flash, and slow them. */
-const QUIET_OPENING_MS = 1000;
+/** Most launches finish within this delay, and a loading page would only flash. */
+const LOADING_PAGE_DELAY_MS = 1000;
+
+/** expo-sqlite on the web never rejects if its worker fails to load, so a restart is offered after this. */
+const OPEN_TIMEOUT_MS = 15_000;
 
 interface OpeningProps {
   /** Shown whenever the places are not, so that nobody is left without a number to call. */
@@ -26,18 +29,27 @@ interface OpeningProps {
 function Opening({ help }: OpeningProps): ReactElement {
   const { t } = useTranslation(['city', 'common']);
   const theme = useTheme();
-  const [slow, setSlow] = useState(false);
+  const { restart } = useServices().databases;
+  const [elapsedMs, setElapsedMs] = useState(0);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), QUIET_OPENING_MS);
-    return () => clearTimeout(timer);
+    const timers = [LOADING_PAGE_DELAY_MS, OPEN_TIMEOUT_MS].map((ms) =>
+      setTimeout(() => setElapsedMs(ms), ms)
+    );
+    return () => timers.forEach((timer) => clearTimeout(timer));
   }, []);
 
-  if (!slow) return <View style={[styles.blank, { backgroundColor: theme.ground }]} />;
+  if (elapsedMs === 0) return <View style={[styles.blank, { backgroundColor: theme.ground }]} />;
+  const timedOut = restart !== null && elapsedMs === OPEN_TIMEOUT_MS;
   return (
     <Page title={t('common:appName')}>
-      <EmptyState body={t('opening.body')} icon={openingIcon} title={t('opening.title')}>
+      <EmptyState
+        body={t(timedOut ? 'opening.timedOut' : 'opening.body')}
+        icon={openingIcon}
+        title={t('opening.title')}
+      >
         <ActivityIndicator aria-hidden color={theme.action} />
+        {timedOut && <Button label={t('common:tryAgain')} onPress={restart} />}
       </EmptyState>
       {help}
     </Page>
