@@ -27,7 +27,7 @@ it('saves a service that was only typed, and marks nothing when the export fails
   await press('Save');
   await screen.findByText('locally edited');
   await press('Back');
-  fireEvent.press(await screen.findByRole('tab', { name: 'My Edits' }));
+  fireEvent.press(await screen.findByLabelText('My Edits'));
   expect(await screen.findByText(/, Dialysis$/)).toBeVisible();
 
   shareFile.mockRejectedValueOnce(new Error('No space'));

@@ -10,7 +10,9 @@ const DETAILS = `/place?id=${MAIN_HOSPITAL.id}`;
 
 async function press(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 test('first launch leads to the nearest help, and on to every tab', async () => {

@@ -48,10 +48,12 @@ async function show(Surface, changes = {}) {
   const events = { onCameraChange: jest.fn(), onPinPress: jest.fn(), onGroundPress: jest.fn() };
   const { profile, manifest } = services.bundledCity;
   const city = { profile, meta: manifest, bounds: { bbox: SCENE.bbox } };
+  // Expo detects callbacks with `instanceof Function`, which is false for a `jest.fn()`.
+  const onPinPress = (id) => events.onPinPress(id);
   const surface = (scene) => (
     <ServicesContext value={services}>
       <CityContext value={city}>
-        <Surface scene={{ ...SCENE, ...scene }} view={VIEW} {...events} />
+        <Surface scene={{ ...SCENE, ...scene }} view={VIEW} {...events} onPinPress={onPinPress} />
       </CityContext>
     </ServicesContext>
   );
