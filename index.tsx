@@ -3,6 +3,7 @@ import { createSavedStreets } from '@modules/routing/saved-streets';
 import { registerRootComponent } from 'expo';
 
 import { BACKEND_URL } from '@/constants/config';
+import { cityStoreOf } from '@/features/city/storage/city-store';
 import { AppRoot } from '@/features/shell/app-root';
 import { deviceServices } from '@/services/device/device-services';
 import type { Services } from '@/services/services';
@@ -18,5 +19,8 @@ const services: Services = {
   routes: createHttpRouteService(BACKEND_URL, deviceServices.fetch),
   openSavedStreets: createSavedStreets,
 };
+
+// Starts opening the database in parallel with React's first render.
+cityStoreOf(services);
 
 registerRootComponent(() => <AppRoot services={services} />);

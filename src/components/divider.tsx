@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 
-export function Divider(): ReactElement {
+export const Divider = memo(function Divider(): ReactElement {
   return <View style={{ backgroundColor: useTheme().border, height: 1 }} />;
-}
+});

@@ -62,6 +62,18 @@ export function chosenKindsIn(
   return kindsIn(index, category).filter((id) => whole || filter.subtypes.includes(id));
 }
 
+export type CheckState = boolean | 'mixed';
+
+/** A kind is also checked through its category. A category with only some kinds checked is mixed. */
+export function getCheckState(index: PlaceIndex, filter: Filter, choice: Choice): CheckState {
+  if (hasChoice(filter, choice)) return true;
+  if (choice.group === 'subtypes')
+    return filter.categories.includes(categoryOfKind(index, choice.id));
+  if (choice.group === 'categories' && chosenKindsIn(index, filter, choice.id).length > 0)
+    return 'mixed';
+  return false;
+}
+
 /** Ticks exactly these kinds of a category. All of them are kept as the category itself. */
 export function withKinds(
   index: PlaceIndex,

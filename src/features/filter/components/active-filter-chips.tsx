@@ -1,5 +1,5 @@
 import closeIcon from '@iconify-icons/material-symbols/close';
-import { choiceKey, choicesOf, withoutChoice } from '@modules/city/filter/choices';
+import { type Choice, choiceKey, choicesOf } from '@modules/city/filter/choices';
 import type { Filter } from '@modules/city/filter/filter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useChoiceNames } from '../hooks/use-choice-names';
 
 interface ActiveFilterChipsProps {
   readonly filter: Filter;
-  readonly onChange: (filter: Filter) => void;
+  readonly onRemove: (choice: Choice) => void;
   /** How far the row scrolls past its parent on each side. The page's gutter unless given. */
   readonly gutter?: number;
 }
@@ -20,7 +20,7 @@ interface ActiveFilterChipsProps {
 /** A chip for each choice in a filter, which a tap removes. */
 export function ActiveFilterChips({
   filter,
-  onChange,
+  onRemove,
   gutter,
 }: ActiveFilterChipsProps): ReactElement | null {
   const { t } = useTranslation(['filter', 'common']);
@@ -36,7 +36,7 @@ export function ActiveFilterChips({
           aria-label={t('common:remove', { name: nameOf(choice) })}
           key={choiceKey(choice)}
           label={nameOf(choice)}
-          onPress={() => onChange(withoutChoice(filter, choice))}
+          onPress={() => onRemove(choice)}
           trailingIcon={closeIcon}
         />
       ))}

@@ -16,12 +16,12 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 
+import { useCheckState } from '../hooks/use-draft';
 import { OptionCount } from './option-count';
 
 interface CategoryRowProps {
   readonly id: CategoryId;
   readonly count: number;
-  readonly checked: boolean | 'mixed';
   readonly expanded: boolean;
   readonly onToggle: (choice: Choice) => void;
   readonly onExpand: (id: CategoryId, expanded: boolean) => void;
@@ -31,7 +31,6 @@ interface CategoryRowProps {
 export const CategoryRow = memo(function CategoryRow({
   id,
   count,
-  checked,
   expanded,
   onToggle,
   onExpand,
@@ -39,6 +38,7 @@ export const CategoryRow = memo(function CategoryRow({
   const { t } = useTranslation(['filter', 'common']);
   const { cramped } = useLayout();
   const name = useWording().category(id);
+  const checked = useCheckState({ group: 'categories', id });
   return (
     <View style={styles.row}>
       <Touchable

@@ -15,7 +15,7 @@ interface FilterFooterProps {
   readonly draft: Filter;
   readonly count: number;
   readonly onChange: (draft: Filter) => void;
-  readonly onApply: (draft: Filter) => void;
+  readonly onApply: () => void;
   /** Buttons before Apply. */
   readonly children: ReactNode;
 }
@@ -51,12 +51,7 @@ export function FilterFooter({
       )}
       <ButtonRow>
         {children}
-        <Button
-          grow
-          label={t('apply', { count })}
-          onPress={() => onApply(draft)}
-          variant="primary"
-        />
+        <Button grow label={t('apply', { count })} onPress={onApply} variant="primary" />
       </ButtonRow>
     </>
   );

@@ -1,7 +1,7 @@
 import savedIcon from '@iconify-icons/material-symbols/bookmark';
 import unsavedIcon from '@iconify-icons/material-symbols/bookmark-outline';
 import shareIcon from '@iconify-icons/material-symbols/share';
-import { choicesOf, sameFilter } from '@modules/city/filter/choices';
+import { choicesOf, sameFilter, withoutChoice } from '@modules/city/filter/choices';
 import type { Filter } from '@modules/city/filter/filter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { Text } from '@/components/text';
 import { SIZE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 
+import { useEditDraft } from '../hooks/use-draft';
 import { useNamedFilters } from '../hooks/use-named-filters';
 import { useShareFilter } from '../hooks/use-share-filter';
 import { ActiveFilterChips } from './active-filter-chips';
@@ -21,15 +22,15 @@ import { SavedFiltersSheet } from './saved-filters-sheet';
 
 interface FilterHeaderProps {
   readonly draft: Filter;
-  readonly onChange: (draft: Filter) => void;
   readonly onApply: (filter: Filter) => void;
 }
 
 /** The title, and under it the draft's chips or, while there are none, the saved filters. */
-export function FilterHeader({ draft, onChange, onApply }: FilterHeaderProps): ReactElement {
+export function FilterHeader({ draft, onApply }: FilterHeaderProps): ReactElement {
   const { t } = useTranslation('filter');
   const { gutter } = useLayout();
   const { all } = useNamedFilters();
+  const editDraft = useEditDraft();
   const share = useShareFilter();
   const [sheetOpen, setSheetOpen] = useState(false);
   const isEmpty = choicesOf(draft).length === 0;
@@ -54,7 +55,10 @@ export function FilterHeader({ draft, onChange, onApply }: FilterHeaderProps): R
         />
       </View>
       <View style={styles.chips}>
-        <ActiveFilterChips filter={draft} onChange={onChange} />
+        <ActiveFilterChips
+          filter={draft}
+          onRemove={(choice) => editDraft((filter) => withoutChoice(filter, choice))}
+        />
         {isEmpty && usable.length === 0 && <Text color="muted">{t('everything')}</Text>}
         {isEmpty && usable.length > 0 && (
           <ChipRow aria-label={t('saved.title')} role="group" scrollInset={gutter}>

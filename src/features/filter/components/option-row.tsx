@@ -8,6 +8,7 @@ import { CheckMark } from '@/components/check-mark';
 import { KindDisc } from '@/components/kind-disc';
 import { Row } from '@/components/row';
 
+import { useCheckState } from '../hooks/use-draft';
 import { OptionCount } from './option-count';
 
 interface OptionRowProps {
@@ -16,7 +17,6 @@ interface OptionRowProps {
   readonly name: string;
   readonly detail?: string;
   readonly count: number;
-  readonly checked: boolean;
   /** Gives the name the whole line. */
   readonly cramped: boolean;
   readonly onToggle: (choice: Choice) => void;
@@ -29,11 +29,11 @@ export const OptionRow = memo(function OptionRow({
   name,
   detail,
   count,
-  checked,
   cramped,
   onToggle,
 }: OptionRowProps): ReactElement {
   const { t } = useTranslation(['filter', 'common']);
+  const checked = useCheckState({ group, id });
   const nested = group === 'subtypes' && !cramped;
   return (
     <Row

@@ -1,5 +1,5 @@
 import checkIcon from '@iconify-icons/material-symbols/check';
-import { type Choice, choiceKey, hasChoice } from '@modules/city/filter/choices';
+import { type Choice, choiceKey } from '@modules/city/filter/choices';
 import { OPERATORS, SERVICE_IDS } from '@modules/city/filter/filter';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 
 import { useChoiceNames } from '../hooks/use-choice-names';
+import { useCheckState } from '../hooks/use-draft';
 import type { OptionListProps } from './option-list-props';
 
 const SERVICES = SERVICE_IDS.map((id) => ({ group: 'services', id }) as const);
@@ -37,7 +38,6 @@ export function Requirements({ draft, counts, onToggle }: OptionListProps): Reac
     <ChipRow aria-label={label} role="group" scrollInset={wide ? undefined : gutter}>
       {choices.map((choice) => (
         <OptionChip
-          checked={hasChoice(draft, choice)}
           choice={choice}
           count={counts.of(choice)}
           key={choiceKey(choice)}
@@ -81,17 +81,16 @@ interface OptionChipProps extends Pick<OptionListProps, 'onToggle'> {
   readonly choice: Choice;
   readonly name: string;
   readonly count: number;
-  readonly checked: boolean;
 }
 
 const OptionChip = memo(function OptionChip({
   choice,
   name,
   count,
-  checked,
   onToggle,
 }: OptionChipProps): ReactElement {
   const { t } = useTranslation('filter');
+  const checked = useCheckState(choice) === true;
   return (
     <Chip
       aria-label={t('option', { name, count })}

@@ -15,7 +15,7 @@ import type { SearchedListProps } from './option-list-props';
 import { OptionRow } from './option-row';
 
 /** The categories, which open into their kinds. A search opens every one that it finds. */
-export function TypeList({ draft, counts, query, onToggle }: SearchedListProps): ReactElement {
+export function TypeList({ counts, query, onToggle }: SearchedListProps): ReactElement {
   const { t } = useTranslation('filter');
   const { cramped } = useLayout();
   const wording = useWording();
@@ -30,11 +30,9 @@ export function TypeList({ draft, counts, query, onToggle }: SearchedListProps):
     const kinds = kindsIn(index, category);
     const listed = kinds.filter((id) => found.includes(id));
     if (listed.length === 0) return [];
-    const whole = draft.categories.includes(category);
     const expanded = opened[category] ?? query.trim() !== '';
     return [
       <CategoryRow
-        checked={whole || (kinds.some((id) => draft.subtypes.includes(id)) && 'mixed')}
         count={counts.of({ group: 'categories', id: category })}
         expanded={expanded}
         id={category}
@@ -44,7 +42,6 @@ export function TypeList({ draft, counts, query, onToggle }: SearchedListProps):
       />,
       ...(expanded ? listed : []).map((id) => (
         <OptionRow
-          checked={whole || draft.subtypes.includes(id)}
           count={counts.of({ group: 'subtypes', id })}
           cramped={cramped}
           group="subtypes"

@@ -33,7 +33,6 @@ export function WardList({ draft, counts, query, onToggle }: SearchedListProps):
         <Group>
           {listed.map(({ id, ward, localities }) => (
             <OptionRow
-              checked={draft.wardIds.includes(id)}
               count={counts.of({ group: 'wardIds', id })}
               cramped={cramped}
               detail={

@@ -1,36 +1,56 @@
+import { type CheckState, type Choice, getCheckState } from '@modules/city/filter/choices';
 import type { Filter } from '@modules/city/filter/filter';
 import { pruneFilter } from '@modules/city/filter/prune';
-import { useIsFocused } from 'expo-router';
+import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
 
-import type { Services } from '@/services/services';
+import { useFocusedValue } from '@/hooks/use-focused-value';
 import { useServices } from '@/services/services-context';
 
 import { filterSessionOf, filterStoreOf } from '../storage/filter-store';
 import { usePlaceIndex } from './use-filter';
 
-function draftOf(services: Services): Filter {
-  return filterSessionOf(services).getState().draft ?? filterStoreOf(services).getState().applied;
-}
+// `useSyncExternalStore` requires a snapshot with a stable identity.
+const pruneDraft = memoizeOne(pruneFilter);
 
-/** The filter that the Filter tab shows. Out of sight, the tab does not follow typing on Map. */
-export function useDraft(): Filter {
+/** Returns a getter for the current draft, for event handlers. */
+export function useGetDraft(): () => Filter {
   const services = useServices();
   const index = usePlaceIndex();
-  const focused = useIsFocused();
-  const subscribe = (onChange: () => void): (() => void) => {
-    const stores = focused ? [filterSessionOf(services), filterStoreOf(services)] : [];
-    const stops = stores.map((store) => store.subscribe(onChange));
-    return () => stops.forEach((stop) => stop());
+  return () => {
+    const { draft } = filterSessionOf(services).getState();
+    return pruneDraft(index, draft ?? filterStoreOf(services).getState().applied);
   };
-  const draft = useSyncExternalStore(subscribe, () => draftOf(services));
-  return pruneFilter(index, draft);
 }
 
-/** The function outlives each draft, so a row that holds it need not draw again. */
+function useDraftSelector<T>(select: (draft: Filter) => T): T {
+  const services = useServices();
+  const getDraft = useGetDraft();
+  const subscribe = (onChange: () => void): (() => void) => {
+    const unsubscribeSession = filterSessionOf(services).subscribe(onChange);
+    const unsubscribeStore = filterStoreOf(services).subscribe(onChange);
+    return () => {
+      unsubscribeSession();
+      unsubscribeStore();
+    };
+  };
+  return useSyncExternalStore(subscribe, () => select(getDraft()));
+}
+
+/** The draft to render. It is deferred, so it can be one render behind `useGetDraft`. */
+export function useDraft(): Filter {
+  return useFocusedValue(useDraftSelector((draft) => draft));
+}
+
+/** Not deferred, so that a toggled checkbox paints before the counts are recomputed. */
+export function useCheckState(choice: Choice): CheckState {
+  const index = usePlaceIndex();
+  return useDraftSelector((draft) => getCheckState(index, draft, choice));
+}
+
+/** The returned function keeps its identity across drafts, so memoized rows do not re-render. */
 export function useEditDraft(): (edit: (draft: Filter) => Filter) => void {
   const services = useServices();
-  const index = usePlaceIndex();
-  return (edit) =>
-    filterSessionOf(services).setState({ draft: edit(pruneFilter(index, draftOf(services))) });
+  const getDraft = useGetDraft();
+  return (edit) => filterSessionOf(services).setState({ draft: edit(getDraft()) });
 }

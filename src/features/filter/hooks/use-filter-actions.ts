@@ -4,6 +4,7 @@ import {
   narrowTo,
   toggleChoice,
   withKinds,
+  withoutChoice,
 } from '@modules/city/filter/choices';
 import type { Filter } from '@modules/city/filter/filter';
 import { pruneFilter } from '@modules/city/filter/prune';
@@ -22,6 +23,7 @@ export interface FilterActions {
   readonly apply: (filter: Filter) => void;
   /** Applies the part of the matches that one bar or ward of a chart stands for. */
   readonly narrow: (choice: Choice) => void;
+  readonly removeChoice: (choice: Choice) => void;
   readonly setQuery: (query: string) => void;
   /** A category with any kind ticked goes off. */
   readonly toggleCategory: (id: CategoryId) => void;
@@ -47,6 +49,7 @@ export function useFilterActions(): FilterActions {
     change,
     apply,
     narrow: (choice) => apply(narrowTo(index, current(), choice)),
+    removeChoice: (choice) => change(withoutChoice(current(), choice)),
     setQuery: (query) => change({ ...current(), query }),
     toggleCategory: (id) => {
       const filter = current();

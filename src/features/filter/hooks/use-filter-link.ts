@@ -1,6 +1,6 @@
 import { choicesOf } from '@modules/city/filter/choices';
 import { LINK_PARAMS, readFilterLink } from '@modules/city/filter/links';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,16 +9,14 @@ import { useToast } from '@/hooks/use-toast';
 import { usePlaceIndex } from './use-filter';
 import { useFilterActions } from './use-filter-actions';
 
-const NO_PARAMS = Object.fromEntries(LINK_PARAMS.map((name) => [name, undefined]));
 const MAX_QUOTED_CHARS = 60;
 
 /**
- * Applies the filter in the screen's link, then takes it out of the address, so that a reload does
- * not undo later changes.
+ * Applies the filter in the screen's query parameters, then replaces the URL with `pathname`, so
+ * that a reload does not undo later changes.
  */
-export function useFilterLink(): void {
+export function useFilterLink(pathname: '/' | '/insight'): void {
   const params = useLocalSearchParams();
-  const navigation = useNavigation<{ setParams: (params: typeof NO_PARAMS) => void }>();
   const index = usePlaceIndex();
   const { apply } = useFilterActions();
   const { t } = useTranslation('filter');
@@ -30,7 +28,7 @@ export function useFilterLink(): void {
     if (choicesOf(linked.filter).length > 0) apply(linked.filter);
     const unknown = linked.unknown.join(', ').slice(0, MAX_QUOTED_CHARS);
     if (unknown) toast(t('linkUnknown', { unknown }), 'danger');
-    navigation.setParams(NO_PARAMS);
+    router.replace(pathname);
   });
   const link = LINK_PARAMS.map((name) => params[name]).join('&');
   useEffect(() => follow(), [link]);

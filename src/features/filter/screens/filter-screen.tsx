@@ -14,7 +14,7 @@ import { useOpenStatus } from '@/hooks/use-open-status';
 import { FilterFooter } from '../components/filter-footer';
 import { FilterHeader } from '../components/filter-header';
 import { FilterOptions } from '../components/filter-options';
-import { useDraft, useEditDraft } from '../hooks/use-draft';
+import { useDraft, useEditDraft, useGetDraft } from '../hooks/use-draft';
 import { usePlaceIndex } from '../hooks/use-filter';
 import { useFilterActions } from '../hooks/use-filter-actions';
 
@@ -24,6 +24,7 @@ export function FilterScreen(): ReactElement {
   const index = usePlaceIndex();
   const statusOf = useOpenStatus();
   const draft = useDraft();
+  const getDraft = useGetDraft();
   const editDraft = useEditDraft();
   const actions = useFilterActions();
   const counts = countOptions(index, draft, statusOf);
@@ -39,14 +40,19 @@ export function FilterScreen(): ReactElement {
   return (
     <Page
       footer={
-        <FilterFooter count={counts.total} draft={draft} onApply={apply} onChange={setDraft}>
+        <FilterFooter
+          count={counts.total}
+          draft={draft}
+          onApply={() => apply(getDraft())}
+          onChange={setDraft}
+        >
           {!cramped && clear}
         </FilterFooter>
       }
       inTabs
     >
       <View style={styles.content}>
-        <FilterHeader draft={draft} onApply={apply} onChange={setDraft} />
+        <FilterHeader draft={draft} onApply={apply} />
         {cramped && clear}
         <FilterOptions counts={counts} draft={draft} />
       </View>

@@ -14,11 +14,11 @@ import { NoMatchHelp } from '@/features/filter/components/no-match-help';
 import { useFilter, useMatches, usePlaceIndex } from '@/features/filter/hooks/use-filter';
 import { useFilterActions } from '@/features/filter/hooks/use-filter-actions';
 import { useFilterLink } from '@/features/filter/hooks/use-filter-link';
+import { useFocusedValue } from '@/hooks/use-focused-value';
 
 import { Charts } from '../components/charts';
 import { Summary } from '../components/summary';
 import { figuresOf } from '../core/figures';
-import { useLastSeen } from '../hooks/use-last-seen';
 
 interface InsightPageProps {
   readonly index: PlaceIndex;
@@ -28,7 +28,7 @@ interface InsightPageProps {
 
 function InsightPage({ index, filter, matches }: InsightPageProps): ReactElement {
   const { t } = useTranslation('insight');
-  const { apply, change, narrow } = useFilterActions();
+  const { apply, narrow, removeChoice } = useFilterActions();
   const scroller = useRef<ScrollView>(null);
   const figures = figuresOf(index, matches, filter.wardIds);
 
@@ -45,7 +45,7 @@ function InsightPage({ index, filter, matches }: InsightPageProps): ReactElement
   return (
     <Page inTabs scrollRef={scroller}>
       <Summary figures={figures} />
-      <ActiveFilterChips filter={filter} onChange={change} />
+      <ActiveFilterChips filter={filter} onRemove={removeChoice} />
       {figures.total > 0 ? (
         <Charts figures={figures} onPick={showOnMap} />
       ) : (
@@ -59,9 +59,9 @@ function InsightPage({ index, filter, matches }: InsightPageProps): ReactElement
 
 /** The tab stays mounted behind the others, and counts and draws nothing until it is back. */
 export function InsightScreen(): ReactElement {
-  useFilterLink();
-  const index = useLastSeen(usePlaceIndex());
-  const filter = useLastSeen(useFilter());
-  const matches = useLastSeen(useMatches());
+  useFilterLink('/insight');
+  const index = useFocusedValue(usePlaceIndex());
+  const filter = useFocusedValue(useFilter());
+  const matches = useFocusedValue(useMatches());
   return <InsightPage filter={filter} index={index} matches={matches} />;
 }

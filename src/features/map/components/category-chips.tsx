@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@modules/city/categories';
 import { chosenKindsIn } from '@modules/city/filter/choices';
-import { CATEGORY_IDS } from '@modules/city/model';
+import { CATEGORY_IDS, type CategoryId } from '@modules/city/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,31 +14,40 @@ import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 
-/** The applied filter's categories. A tap also turns the panel to the matches, which explains the map. */
-export function CategoryChips(): ReactElement {
-  const { t } = useTranslation('map');
+interface CategoryChipProps {
+  readonly id: CategoryId;
+}
+
+/** Toggles the category in the applied filter, and switches the panel to the match list. */
+function CategoryChip({ id }: CategoryChipProps): ReactElement {
   const { scheme } = useTheme();
-  const { wide } = useLayout();
   const wording = useWording();
   const index = usePlaceIndex();
   const filter = useFilter();
   const { toggleCategory } = useFilterActions();
-  const [, choose] = usePanelChoice();
+  const [, setPanelChoice] = usePanelChoice();
+  return (
+    <Chip
+      icon={CATEGORIES[id].icon}
+      iconTint={scheme === 'light' ? CATEGORIES[id].color : undefined}
+      label={wording.category(id)}
+      onPress={() => {
+        toggleCategory(id);
+        setPanelChoice('matches');
+      }}
+      role="checkbox"
+      selected={chosenKindsIn(index, filter, id).length > 0}
+    />
+  );
+}
+
+export function CategoryChips(): ReactElement {
+  const { t } = useTranslation('map');
+  const { wide } = useLayout();
   return (
     <ChipRow aria-label={t('categories')} role="group" scrollInset={wide ? undefined : SPACE.md}>
       {CATEGORY_IDS.map((id) => (
-        <Chip
-          icon={CATEGORIES[id].icon}
-          iconTint={scheme === 'light' ? CATEGORIES[id].color : undefined}
-          key={id}
-          label={wording.category(id)}
-          onPress={() => {
-            toggleCategory(id);
-            choose('matches');
-          }}
-          role="checkbox"
-          selected={chosenKindsIn(index, filter, id).length > 0}
-        />
+        <CategoryChip id={id} key={id} />
       ))}
     </ChipRow>
   );

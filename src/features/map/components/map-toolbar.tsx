@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,13 +23,13 @@ export function MapToolbar({ onReach }: MapToolbarProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const { wide, cramped } = useLayout();
   const searching = useIsSearching();
-  const filter = useFilter();
-  const { change } = useFilterActions();
+  const filter = useDeferredValue(useFilter());
+  const { removeChoice } = useFilterActions();
   const margin = top + 12;
   const chips = (
     <>
       <CategoryChips />
-      <ActiveFilterChips filter={filter} gutter={SPACE.md} onChange={change} />
+      <ActiveFilterChips filter={filter} gutter={SPACE.md} onRemove={removeChoice} />
     </>
   );
 

@@ -7,12 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Panel, type PanelCover } from '@/components/panel';
 import { SPACE } from '@/constants/theme';
+import { useApplyCount, useFilter, useMatches } from '@/features/filter/hooks/use-filter';
 import { useFilterLink } from '@/features/filter/hooks/use-filter-link';
 import { NearestHelp } from '@/features/nearby/components/nearest-help';
 import { useNearest } from '@/features/nearby/hooks/use-nearest';
 import { usePanelChoice } from '@/features/nearby/hooks/use-panel-choice';
 import { useIsSearching } from '@/features/search/hooks/use-search';
 import { useCity } from '@/hooks/use-city';
+import { useFocusedValue } from '@/hooks/use-focused-value';
 import { useLayout } from '@/hooks/use-layout';
 
 import { MapCorners } from '../components/map-corners';
@@ -22,7 +24,6 @@ import { MatchList } from '../components/match-list';
 import { NoMatches } from '../components/no-matches';
 import { PlacePreview } from '../components/place-preview';
 import { PlacesMap } from '../components/places-map';
-import { useFilterResult } from '../hooks/use-filter-result';
 import { useMapFocus } from '../hooks/use-map-focus';
 import { useSelection } from '../hooks/use-selection';
 
@@ -31,13 +32,18 @@ const FEW_PLACES = 5;
 /** Until it has been measured. */
 const LIKELY_TOOLBAR_REACH = 118;
 
-export function MapScreen(): ReactElement {
-  useFilterLink();
+interface MapPageProps {
+  /** Indexes into the city's places. */
+  readonly matches: Uint32Array;
+  readonly wardIds: readonly string[];
+  readonly applyCount: number;
+}
+
+function MapPage({ matches, wardIds, applyCount }: MapPageProps): ReactElement {
   const { t } = useTranslation('map');
-  const { places } = useCity();
+  const { places, wardById } = useCity();
   const { cramped } = useLayout();
   const statusBar = useSafeAreaInsets().top;
-  const { matches, wards, applyCount } = useFilterResult();
   const searching = useIsSearching();
   const [choice, choose] = usePanelChoice();
   const nearest = useNearest()?.map((row) => row.place);
@@ -46,6 +52,7 @@ export function MapScreen(): ReactElement {
   const [top, setTop] = useState(statusBar + LIKELY_TOOLBAR_REACH);
   const [cover, setCover] = useState<PanelCover>({ left: 0, bottom: PANEL_HEIGHT + SPACE.sm });
 
+  const wards = wardIds.flatMap((id) => wardById.get(id) ?? []);
   const [fittedApply, setFittedApply] = useState(0);
   if (fittedApply !== applyCount) {
     const found = Array.from(matches, (index) => pointOf(places[index]));
@@ -118,6 +125,14 @@ export function MapScreen(): ReactElement {
       </Panel>
     </View>
   );
+}
+
+export function MapScreen(): ReactElement {
+  useFilterLink('/');
+  const matches = useFocusedValue(useMatches());
+  const wardIds = useFocusedValue(useFilter().wardIds);
+  const applyCount = useFocusedValue(useApplyCount());
+  return <MapPage applyCount={applyCount} matches={matches} wardIds={wardIds} />;
 }
 
 const styles = StyleSheet.create({

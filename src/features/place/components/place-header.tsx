@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
+import { Deferred } from '@/components/deferred';
 import { Icon } from '@/components/icon';
 import { KindDisc } from '@/components/kind-disc';
 import type { PlaceProps } from '@/components/linked-place';
@@ -19,12 +20,22 @@ import { useWording } from '@/hooks/use-wording';
 
 import { EditedMark } from './edited-mark';
 
+function TravelTime({ place }: PlaceProps): ReactElement | null {
+  const wording = useWording();
+  const trip = useTrips([place], 1)?.at(0);
+  if (typeof trip?.durationS !== 'number') return null;
+  return (
+    <Text color="muted">
+      {[wording.duration(trip.durationS), wording.distance(trip.distanceM)].join(' · ')}
+    </Text>
+  );
+}
+
 export function PlaceHeader({ place }: PlaceProps): ReactElement {
   const { t } = useTranslation(['place', 'common']);
   const wording = useWording();
   const ward = useCity().wardById.get(place.wardId ?? '');
   const edited = useEditedFields(place.id).size > 0;
-  const trip = useTrips([place], 1)?.at(0);
 
   const name = wording.place(place);
   const secondName = [place.name, place.localName].find((other) => other && other !== name);
@@ -66,11 +77,9 @@ export function PlaceHeader({ place }: PlaceProps): ReactElement {
             <EditedMark field="emergency" placeId={place.id} />
           </View>
         )}
-        {typeof trip?.durationS === 'number' && (
-          <Text color="muted">
-            {[wording.duration(trip.durationS), wording.distance(trip.distanceM)].join(' · ')}
-          </Text>
-        )}
+        <Deferred>
+          <TravelTime place={place} />
+        </Deferred>
         {edited && <Badge icon={editIcon} label={t('locallyEdited')} tone="info" />}
       </View>
     </View>

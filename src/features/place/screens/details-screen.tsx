@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { ButtonRow } from '@/components/button-row';
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
+import { Deferred } from '@/components/deferred';
 import { Group } from '@/components/group';
 import { LinkedPlace, type PlaceProps } from '@/components/linked-place';
 import { Page } from '@/components/page';
@@ -51,29 +52,32 @@ function Details({ place }: PlaceProps): ReactElement {
       }
     >
       <PlaceHeader place={place} />
-      {place.note ? (
-        <Section title={t('note')}>
-          <Group padded>
-            <Text selectable>{place.note}</Text>
-            <EditedMark field="note" placeId={place.id} />
-          </Group>
+      <Deferred>
+        {' '}
+        {place.note ? (
+          <Section title={t('note')}>
+            <Group padded>
+              <Text selectable>{place.note}</Text>
+              <EditedMark field="note" placeId={place.id} />
+            </Group>
+          </Section>
+        ) : null}
+        <ContactSection place={place} />
+        {!hasOrigin && <PositionNotice />}
+        <Section title={t('services')}>
+          {place.services.length === 0 ? (
+            <Text color="muted">{t('noServices')}</Text>
+          ) : (
+            <ChipRow>
+              {place.services.map((id) => (
+                <Chip key={id} label={service(id)} />
+              ))}
+            </ChipRow>
+          )}
+          <EditedMark field="services" placeId={place.id} />
         </Section>
-      ) : null}
-      <ContactSection place={place} />
-      {!hasOrigin && <PositionNotice />}
-      <Section title={t('services')}>
-        {place.services.length === 0 ? (
-          <Text color="muted">{t('noServices')}</Text>
-        ) : (
-          <ChipRow>
-            {place.services.map((id) => (
-              <Chip key={id} label={service(id)} />
-            ))}
-          </ChipRow>
-        )}
-        <EditedMark field="services" placeId={place.id} />
-      </Section>
-      <AboutSection place={place} />
+        <AboutSection place={place} />
+      </Deferred>
     </Page>
   );
 }

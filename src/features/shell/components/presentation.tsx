@@ -1,5 +1,4 @@
 import { type Language, LANGUAGES } from '@modules/city/model';
-import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -9,7 +8,6 @@ import { Platform, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { THEMES } from '@/constants/theme';
-import { FONT_FILES } from '@/constants/typography';
 import { savedStateOf } from '@/hooks/saved-state';
 import { useSetting } from '@/hooks/use-settings';
 import { ThemeContext } from '@/hooks/use-theme';
@@ -18,6 +16,8 @@ import { createI18n } from '@/i18n/create-i18n';
 import { createFormats } from '@/i18n/formats';
 import { createNames } from '@/i18n/names';
 import { useServices } from '@/services/services-context';
+
+import { useFontsReady } from '../hooks/use-fonts-ready';
 
 function useLanguage(): Language {
   const [chosen] = useSetting('language');
@@ -55,9 +55,8 @@ function Translations({ children }: PropsWithChildren): ReactElement {
 export function Presentation({ children }: PropsWithChildren): ReactElement | null {
   const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const settingsRead = useStore(savedStateOf(useServices()), (saved) => saved.entries !== null);
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  // A browser redraws text when its font arrives, and the system's font serves if one never does.
-  const ready = settingsRead && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  const fontsReady = useFontsReady();
+  const ready = settingsRead && fontsReady;
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
