@@ -1,5 +1,3 @@
-import { isUtf8 } from 'node:buffer';
-
 import Papa from 'papaparse';
 
 export type CsvCell = string | number | boolean | null;
@@ -10,7 +8,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** Text that a spreadsheet would run as a formula or, like `24/7`, turn into a date. */
 const NEEDS_APOSTROPHE = /^(?:\s*[=+\-@＝＋－＠]|[\t\r\n']|\d{1,2}[/-]\d{1,2}$)/;
 const MAX_TITLE_ROWS = 20;
-const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 /** Text that a spreadsheet would not keep as text gets a leading apostrophe. */
 export function writeCsv(rows: readonly (readonly CsvCell[])[]): string {
@@ -18,12 +15,12 @@ export function writeCsv(rows: readonly (readonly CsvCell[])[]): string {
   return `${BYTE_ORDER_MARK}${text}\n`;
 }
 
-/** Excel saves "Unicode text" as UTF-16, and plain "CSV" in the Windows code page. */
-function decode(bytes: Buffer): string {
-  const mark = bytes.toString('hex', 0, 2);
-  if (mark === 'fffe') return new TextDecoder('utf-16le').decode(bytes);
-  if (mark === 'feff') return new TextDecoder('utf-16be').decode(bytes);
-  return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
+function decodeUtf8(bytes: Buffer, path: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new Error(`${path} is not UTF-8 text. Save it as "CSV UTF-8".`, { cause });
+  }
 }
 
 function readText(cell: string): string {
@@ -47,10 +44,7 @@ export function readCsv(
   required: readonly string[],
   columnOf: (name: string) => string | undefined
 ): CsvTable | null {
-  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
-    throw new Error(`${path} is a spreadsheet workbook. Save it as "CSV UTF-8".`);
-  }
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeUtf8(bytes, path).replace(/\r\n?/g, '\n');
   if (!text.trim()) return null;
   const isHeader = (cells: readonly string[]): boolean => {
     const columns = cells.map(columnOf);

@@ -78,11 +78,16 @@ describe('the file', () => {
   const clean = `${HEADER}\nnode/1,name,,Hôpital,accepted\n`;
   it.each([
     ['semicolons', `\uFEFFsep=;\n${clean}`.replaceAll(',', ';').replaceAll('\n', '\r\n')],
-    ['UTF-16 and tabs', Buffer.from(`\uFEFF${clean.replaceAll(',', '\t')}`, 'utf16le')],
-    ['the Windows code page', Buffer.from(clean, 'latin1')],
     ['a title and empty rows', `Corrections,,,,\n\n${clean},,,,\n`],
     ['other spellings', 'Status,Place ID,FIELD,new_value\nAccepted,Node/1,Name, Hôpital '],
   ])('reads with %s', (_, file) => expect(correctWith(file).places[0].name).toBe('Hôpital'));
+
+  it.each([
+    ['UTF-16', Buffer.from(`\uFEFF${clean}`, 'utf16le')],
+    ['Windows-1252', Buffer.from(clean, 'latin1')],
+  ])('rejects %s, and names the encoding to use', (_, file) => {
+    expect(() => correctWith(file)).toThrow('is not UTF-8 text. Save it as "CSV UTF-8".');
+  });
 
   it.each([
     ['node/1,phones,,9.77615E+10,accepted', /row 2.*rounded/],
