@@ -12,7 +12,7 @@ export const COLORS = {
   casing: '#C5D0D8',
   path: '#AEBCC6',
   road: '#FFFFFF',
-  highway: '#FFF6DC',
+  highway: '#FFFAE6',
   highwayCasing: '#DDCFA6',
   halo: '#F6F8F9',
   name: '#4A5F6D',

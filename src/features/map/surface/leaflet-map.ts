@@ -17,7 +17,7 @@ export interface LeafletMap {
 /** A Leaflet map that is brought into step with each scene by adding and removing what differs. */
 export function createLeafletMap(
   container: HTMLElement,
-  { camera: start, bbox }: MapScene,
+  { camera: start, bbox, scheme }: MapScene,
   tileImage: TileStore['tileImage'],
   events: SurfaceEvents
 ): LeafletMap {
@@ -38,7 +38,7 @@ export function createLeafletMap(
     zoomControl: false,
     zoomSnap: ZOOM_STEP,
   });
-  const tiles = new StoredTileLayer(bbox, tileImage).addTo(map);
+  const tiles = new StoredTileLayer(bbox, scheme, tileImage).addTo(map);
   const drawn = new Map<string, L.Layer>();
   let { serial } = start;
   let zooming = false;
@@ -81,16 +81,17 @@ export function createLeafletMap(
   return {
     sharpenTiles: () => tiles.sharpen(),
     draw(scene) {
+      tiles.setScheme(scene.scheme);
       if (scene.camera.serial !== serial) move(scene.camera);
       serial = scene.camera.serial;
 
-      const wanted = layersOf(scene, events.onPinPress);
+      const layers = layersOf(scene, events.onPinPress);
       for (const [key, layer] of drawn) {
-        if (wanted.has(key)) continue;
+        if (layers.has(key)) continue;
         layer.remove();
         drawn.delete(key);
       }
-      for (const [key, make] of wanted) if (!drawn.has(key)) drawn.set(key, make().addTo(map));
+      for (const [key, make] of layers) if (!drawn.has(key)) drawn.set(key, make().addTo(map));
     },
     remove() {
       resizes.disconnect();

@@ -5,6 +5,8 @@ import * as L from 'leaflet';
 import type { TileStore } from '@/features/offline-map/storage/tile-store';
 
 import { cornersOf } from '../core/camera';
+import type { MapScene } from '../core/scene';
+import { createDarkTile } from './dark-tile';
 import { latLngOf } from './leaflet-layers';
 
 interface Slot {
@@ -17,8 +19,9 @@ interface Slot {
 export class StoredTileLayer extends L.GridLayer {
   private readonly slots = new Map<HTMLElement, Slot>();
   private readonly tileImage: TileStore['tileImage'];
+  private scheme: MapScene['scheme'];
 
-  constructor(bbox: BBox, tileImage: TileStore['tileImage']) {
+  constructor(bbox: BBox, scheme: MapScene['scheme'], tileImage: TileStore['tileImage']) {
     super({
       bounds: cornersOf(bbox).map(latLngOf),
       maxNativeZoom: MAX_TILE_ZOOM,
@@ -26,8 +29,17 @@ export class StoredTileLayer extends L.GridLayer {
       updateWhenIdle: false,
       updateWhenZooming: false,
     });
+    this.scheme = scheme;
     this.tileImage = tileImage;
     this.on('tileunload', ({ tile }) => this.slots.delete(tile));
+  }
+
+  setScheme(scheme: MapScene['scheme']): void {
+    if (scheme === this.scheme) return;
+    this.scheme = scheme;
+    // `redraw()` requests invalid tile coordinates at fractional zooms.
+    for (const slot of this.slots.values()) slot.scale = Infinity;
+    this.sharpen();
   }
 
   /** Asks again for each tile that is grey or scaled up. */
@@ -50,9 +62,6 @@ export class StoredTileLayer extends L.GridLayer {
     const image = new Image();
     image.alt = '';
     image.draggable = false;
-    image.style.width = image.style.height = `${found.scale * 100}%`;
-    image.style.left = `${found.column * -100}%`;
-    image.style.top = `${found.row * -100}%`;
     const loaded = await new Promise<boolean>((resolve) => {
       image.onload = () => resolve(true);
       image.onerror = () => resolve(false);
@@ -61,6 +70,11 @@ export class StoredTileLayer extends L.GridLayer {
     // A sharper image may have come in the meantime.
     if (!loaded || found.scale >= slot.scale) return;
     slot.scale = found.scale;
-    element.replaceChildren(image);
+
+    const content = this.scheme === 'dark' ? createDarkTile(image) : image;
+    content.style.width = content.style.height = `${found.scale * 100}%`;
+    content.style.left = `${found.column * -100}%`;
+    content.style.top = `${found.row * -100}%`;
+    element.replaceChildren(content);
   }
 }

@@ -12,26 +12,7 @@
   outline-offset: -3px;
 }
 
-/*
- * The dark map shows how far each colour is from the tiles' ground, so roads and names both come out
- * lighter than the land. That gives opposite hues, which the pane turns back.
- */
-.map-frame.dark .map-tile:not(:empty) {
-  background: #e8edf0;
-  isolation: isolate;
-}
-
-.map-frame.dark .map-tile img {
-  mix-blend-mode: difference;
-}
-
-.map-frame.dark .map-tile:not(:empty)::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-  background: rgb(90 68 50 / 20%);
-}
-
+/* `createDarkTile` inverts hues. This rotates them back and raises the contrast. */
 .map-frame.dark .leaflet-tile-pane {
   filter: hue-rotate(180deg) brightness(2.5) brightness(0.72);
 }
@@ -40,7 +21,7 @@
   overflow: hidden;
 }
 
-.map-tile img {
+.map-tile > * {
   position: absolute;
 }
 
