@@ -13,6 +13,7 @@ import { type PlacePin, placePins } from '../core/place-pins';
 import { pointsOf } from '../core/place-points';
 import { onSameSpot } from '../core/same-spot';
 import type { MapView } from '../core/scene';
+import { layoutWardCaptions } from '../core/ward-captions';
 import { useCamera } from '../hooks/use-camera';
 import { CityMap } from './city-map';
 import { ZoomButtons } from './zoom-buttons';
@@ -65,6 +66,8 @@ export function PlacesMap({
   const { zoom } = camera.view;
   const clusters = useClusterer(shown, featured)(camera.view);
   const markers = placePins({ places, clusters, zoom, selected }, { t, names });
+  const pinPoints = markers.map(({ pin }) => pin.point);
+  const captions = layoutWardCaptions(wards, { pinPoints, zoom, getName: names.ward });
 
   const open = (marker: PlacePin | undefined): void => {
     const held = marker?.places ?? [];
@@ -86,11 +89,7 @@ export function PlacesMap({
       <CityMap
         areas={wards.map(({ id, polygon }) => ({ id, polygon }))}
         camera={camera}
-        captions={wards.map((ward) => ({
-          id: ward.id,
-          point: ward.labelPoint,
-          text: names.ward(ward),
-        }))}
+        captions={captions}
         onGroundPress={openNearest}
         onPinPress={(id) => open(markers.find(({ pin }) => pin.id === id))}
         pins={markers.map(({ pin }) => pin)}

@@ -48,7 +48,7 @@ function fromWorld(x: number, y: number): LonLat {
 }
 
 /** The point that lies this many screen points from the camera's centre. */
-function offsetFrom({ center, zoom }: Camera, right: number, down: number): LonLat {
+export function offsetFrom({ center, zoom }: Camera, right: number, down: number): LonLat {
   const [x, y] = toWorld(center);
   return fromWorld(x + right / worldSize(zoom), y + down / worldSize(zoom));
 }
@@ -79,6 +79,11 @@ export function openCenter(camera: Camera, { top, bottom, left }: MapInsets): Lo
   return offsetFrom(camera, left / 2, (top - bottom) / 2);
 }
 
+/** The margins take at most a quarter of `length`, which is short on a small phone. */
+function subtractMargins(length: number): number {
+  return Math.max(FIT_MARGIN, length - 2 * FIT_MARGIN, length * 0.75);
+}
+
 /** The camera that shows the focus in the part of the map that nothing covers. */
 export function cameraFor(focus: MapFocus, view: MapView, insets: MapInsets): Camera {
   const unmoved = { center: view.center, zoom: view.zoom };
@@ -87,8 +92,8 @@ export function cameraFor(focus: MapFocus, view: MapView, insets: MapInsets): Ca
   const [west, south, east, north] = bboxOf(focus.points);
   const [left, top] = toWorld([west, north]);
   const [right, bottom] = toWorld([east, south]);
-  const width = Math.max(FIT_MARGIN, view.width - insets.left - 2 * FIT_MARGIN);
-  const height = Math.max(FIT_MARGIN, view.height - insets.top - insets.bottom - 2 * FIT_MARGIN);
+  const width = subtractMargins(view.width - insets.left);
+  const height = subtractMargins(view.height - insets.top - insets.bottom);
   let x = (left + right) / 2;
   let y = (top + bottom) / 2;
   let { zoom } = view;

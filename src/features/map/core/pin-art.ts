@@ -145,6 +145,8 @@ export function pinLayer(look: PinLook): number {
   return look.type === 'selected' ? 8 : 9;
 }
 
-export const CAPTION_LAYER = 10;
+/** Above minor places, and below hospitals, police and fire. */
+export const CAPTION_LAYER = 4;
+export const CAPTION_HEIGHT = 22;
 /** From a caption's point down to its plate: enough to clear a pin on the same point. */
 export const CAPTION_DROP = 20;

@@ -9,13 +9,12 @@ import { useTheme } from '@/hooks/use-theme';
 import { useServices } from '@/services/services-context';
 
 import { markerImagesOf } from '../core/marker-images';
-import { CAPTION_DROP, CAPTION_LAYER, pinLayer } from '../core/pin-art';
+import { CAPTION_DROP, CAPTION_HEIGHT, CAPTION_LAYER, pinLayer } from '../core/pin-art';
 import type { MapCaption, MapPin } from '../core/scene';
 import { coordinateOf } from './native-region';
 
 /** More than any pin has parts. */
 const LAYER_GAP = 10;
-const CAPTION_HEIGHT = 22;
 /** On iOS, react-native-maps loads the `image` prop through `RCTBridge`, which is nil in bridgeless mode. */
 const IMAGE_AS_CHILD = Platform.OS === 'ios';
 
