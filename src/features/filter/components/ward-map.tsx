@@ -13,14 +13,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 
 import { drawWardsEvenly, drawWardsToScale } from '../core/ward-drawing';
-import {
-  isTappable,
-  LABEL_HEIGHT,
-  placeLabels,
-  shapeAt,
-  viewOf,
-  type WardLabel,
-} from '../core/ward-view';
+import { isTappable, LABEL_HEIGHT, placeLabels, shapeAt, viewOf } from '../core/ward-view';
+import { WardMapLabel } from './ward-map-label';
 
 export interface WardFill {
   readonly color: string;
@@ -40,7 +34,6 @@ interface WardMapProps {
 }
 
 const MAX_EVEN_WARDS = 60;
-const LABEL_WIDTH = 200;
 
 /** The city's wards, to tap. A tap on one that is too small to aim at zooms in on it first. */
 export function WardMap({
@@ -95,7 +88,7 @@ export function WardMap({
               {drawing.shapes.map(({ ward, path }) => {
                 const { color, opacity } = fillOf(ward);
                 return (
-                  <SteadyPath
+                  <MemoizedPath
                     d={path}
                     fill={color}
                     fillOpacity={opacity}
@@ -108,11 +101,23 @@ export function WardMap({
                 );
               })}
             </Svg>
-            {labels.map(({ shape: { ward }, ...place }) => (
-              <SteadyLabel color={fillOf(ward).labelColor} key={ward.id} {...place} />
+            {labels.map(({ shape: { ward }, text, x, y }) => (
+              <WardMapLabel
+                color={fillOf(ward).labelColor}
+                hasBackground={ward.number === null}
+                key={ward.id}
+                text={text}
+                x={x}
+                y={y}
+              />
             ))}
             {(even || needsZoom) && (
-              <Text allowFontScaling={false} color="muted" style={styles.note} variant="small">
+              <Text
+                allowFontScaling={false}
+                color="muted"
+                style={[styles.note, { backgroundColor: theme.surface }]}
+                variant="small"
+              >
                 {t(even ? 'wards.evenSizes' : 'wards.tapToZoom')}
               </Text>
             )}
@@ -132,29 +137,8 @@ export function WardMap({
   );
 }
 
-interface LabelProps extends Omit<WardLabel, 'shape'> {
-  readonly color?: ColorRole;
-}
-
-function Label({ text, x, y, color }: LabelProps): ReactElement {
-  return (
-    <Text
-      allowFontScaling={false}
-      color={color}
-      style={[styles.label, { left: x - LABEL_WIDTH / 2, top: y - LABEL_HEIGHT / 2 }]}
-      variant="tiny"
-    >
-      {text}
-    </Text>
-  );
-}
-
 // A tap changes one ward, and the compiler does not skip the others in a mapped list.
-const SteadyPath = memo(Path);
-const SteadyLabel = memo(Label);
-
-// Text in the picture keeps its size, as the wards that hold it do.
-const FIXED_TEXT = { fontSize: 12, lineHeight: LABEL_HEIGHT, position: 'absolute' } as const;
+const MemoizedPath = memo(Path);
 
 const styles = StyleSheet.create({
   // It reaches into its group's padding, since every point of width makes the wards larger.
@@ -166,7 +150,14 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   picture: { pointerEvents: 'none', position: 'absolute' },
-  label: { ...FIXED_TEXT, textAlign: 'center', width: LABEL_WIDTH },
-  note: { ...FIXED_TEXT, bottom: SPACE.sm, left: SPACE.md },
+  note: {
+    borderRadius: RADIUS.round,
+    bottom: SPACE.sm,
+    fontSize: 12,
+    left: 12,
+    lineHeight: LABEL_HEIGHT,
+    paddingHorizontal: SPACE.xs,
+    position: 'absolute',
+  },
   zoomOut: { position: 'absolute', right: 0, top: SPACE.sm },
 });

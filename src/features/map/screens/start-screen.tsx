@@ -51,7 +51,9 @@ export function StartScreen(): ReactElement {
   const locality = nearestLocality(city, point);
   const ward = city.wardAt(point);
   const whereabouts = [
-    locality && t('start.near', { locality: wording.name(locality) }),
+    locality &&
+      locality.name !== ward?.name &&
+      t('start.near', { locality: wording.name(locality) }),
     ward && wording.ward(ward),
   ];
 

@@ -33,13 +33,13 @@ export function WhereToSendHelp(): ReactElement {
   const ward = city?.wardAt(point);
   const locality = city && nearestLocality(city, point);
   const landmark = city && nearestLandmark(city, point);
-  const area = [
+  // A named ward often shares its name with a locality.
+  const areaNames = new Set([
     locality && wording.name(locality),
     ward && wording.ward(ward),
     ward && city?.profile.name[wording.language],
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
+  const area = [...areaNames].filter(Boolean).join(', ');
   const [lon, lat] = point.map((degrees) => wording.digits(Math.abs(degrees).toFixed(5)));
 
   return (
