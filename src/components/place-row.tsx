@@ -43,10 +43,11 @@ export function PlaceRow({
   onPress,
 }: PlaceRowProps): ReactElement {
   const { t } = useTranslation();
-  const { cramped } = useLayout();
+  const { cramped, narrow } = useLayout();
   const dial = useDial();
   const name = useWording().place(place);
   const phone = place.phones.at(0);
+  const stackFigure = cramped || (narrow && !hideKind);
   return (
     <View style={styles.row}>
       <Touchable onPress={onPress} style={styles.main}>
@@ -54,11 +55,11 @@ export function PlaceRow({
         <View style={styles.words}>
           <Text variant="strong">{name}</Text>
           <PlaceFacts facts={facts} labelUnknown={labelUnknown} place={place} />
-          {cramped && figure ? (
+          {stackFigure && figure ? (
             <Text variant="label">{[figure, figureNote].filter(Boolean).join(' · ')}</Text>
           ) : null}
         </View>
-        {!cramped && figure ? (
+        {!stackFigure && figure ? (
           <View style={styles.figures}>
             <Text variant="figure">{figure}</Text>
             {figureNote ? (

@@ -10,6 +10,8 @@ export interface Layout {
   readonly textScale: number;
   /** Room for a side panel beside the map. */
   readonly wide: boolean;
+  /** A small phone, or enlarged text. */
+  readonly narrow: boolean;
   /** Text is so large for this screen that things side by side must stack. */
   readonly cramped: boolean;
   readonly gutter: number;
@@ -18,12 +20,14 @@ export interface Layout {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = fontScale * BROWSER_TEXT_SCALE;
+  const narrow = width / textScale < 360;
   return {
     width,
     height,
     textScale,
     wide: width >= 840,
+    narrow,
     cramped: width / textScale < 280,
-    gutter: width / textScale < 360 ? SPACE.md : SPACE.lg,
+    gutter: narrow ? SPACE.md : SPACE.lg,
   };
 }

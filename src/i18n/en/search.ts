@@ -1,5 +1,6 @@
 export const search = {
   label: 'Search places',
+  shortLabel: 'Search',
   close: 'Close search',
   results: 'Search results',
   matches_one: '{{count}} match',

@@ -15,7 +15,7 @@ export const nearby: typeof english = {
   youAreIn: 'तपाईं {{ward}} मा हुनुहुन्छ',
   startIn: 'सुरु गर्ने ठाउँ: {{ward}}',
   emergencyCare: 'आकस्मिक सेवा',
-  none: 'डाटामा {{city}}को यस्तो कुनै स्थान छैन।',
+  none: 'डेटामा {{city}}को यस्तो कुनै स्थान छैन।',
   unranked: '{{city}}मा, दूरीको क्रममा होइन',
   straightLine: 'यहाँबाट बाटो भेटिएन, त्यसैले यी सीधा दूरी हुन्।',
   roughPosition: 'तपाईंको लोकेसन {{distance}} सम्म फरक पर्न सक्छ।',

@@ -24,7 +24,7 @@ export const offlineMap: typeof english = {
     offlineDetail: 'इन्टरनेट आएपछि डाउनलोड आफैँ अघि बढ्छ।',
     wifi: 'वाइफाइ पर्खँदै छ',
     wifiDetail: 'तपाईंले वाइफाइमा मात्र डाउनलोड गर्ने रोज्नुभएको छ।',
-    wifiAction: 'मोबाइल डाटा चलाउनुहोस्',
+    wifiAction: 'मोबाइल डेटा चलाउनुहोस्',
     unknownNetwork: 'डाउनलोड रोकिएको छ',
     unknownNetworkDetail: 'तपाईं अझै वाइफाइमा हुनुहुन्छ कि हुनुहुन्न, यो उपकरणले छुट्याउन सक्दैन।',
     unknownNetworkAction: 'डाउनलोड जारी राख्नुहोस्',

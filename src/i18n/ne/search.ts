@@ -2,6 +2,7 @@ import type { search as english } from '../en/search';
 
 export const search: typeof english = {
   label: 'स्थान खोज्नुहोस्',
+  shortLabel: 'खोज',
   close: 'खोज बन्द गर्नुहोस्',
   results: 'खोजका नतिजा',
   matches_one: '{{count}} नतिजा',

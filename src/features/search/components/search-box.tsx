@@ -6,11 +6,13 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
+import { useLayout } from '@/hooks/use-layout';
 
 import { useIsSearching, useSearchActions, useSearchText } from '../hooks/use-search';
 
 export function SearchBox(): ReactElement {
   const { t } = useTranslation('search');
+  const { cramped } = useLayout();
   const input = useRef<TextInput>(null);
   const text = useSearchText();
   const searching = useIsSearching();
@@ -38,6 +40,7 @@ export function SearchBox(): ReactElement {
       // Someone who only tabs through the box is on the way to the nearest help, which search hides.
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Tab' && text === '' && cancel()}
       onSubmitEditing={submit}
+      placeholder={t(cramped ? 'shortLabel' : 'label')}
       ref={input}
       style={styles.box}
       value={text}

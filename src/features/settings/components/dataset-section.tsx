@@ -42,7 +42,11 @@ export function DatasetSection(): ReactElement {
           </View>
           <Icon color="success" glyph={savedIcon} size={32} />
         </View>
-        <FactRow label={t('dataset.version')}>{digits(meta.version)}</FactRow>
+        <FactRow label={t('dataset.version')}>
+          <Text selectable variant="small">
+            {digits(meta.version)}
+          </Text>
+        </FactRow>
         <FactRow label={t('dataset.published')}>{date(meta.publishedAt)}</FactRow>
         {HAS_SERVER && (
           <FactRow label={t('dataset.checked')}>
