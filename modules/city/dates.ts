@@ -6,6 +6,7 @@ const YEAR = '(20[0-5]\\d)';
 const MONTH = `(${MONTHS.join('|')})[a-z]{0,6}`;
 
 const YEAR_FIRST_DATE = new RegExp(`\\b${YEAR}(?:[-/.]\\d{1,2}){0,2}(?!\\d)`);
+const YEAR_LAST_DATE = new RegExp(`\\b(\\d{1,2})[-/.](\\d{1,2})[-/.]${YEAR}\\b`);
 const WORDED_DATE = new RegExp(
   `\\b(?:(\\d{1,2})[ -])?${MONTH}(?:[ .-]{1,2}(\\d{1,2}))?[ ,-]{1,3}${YEAR}\\b`,
   'i'
@@ -19,12 +20,22 @@ function formatIsoDate(parts: readonly string[]): string | null {
   return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(text) ? text : null;
 }
 
+/** Returns only the year when the order of day and month is ambiguous, as in `01/02/2019`. */
+function findNumericDate(text: string): string | null {
+  const yearLast = YEAR_LAST_DATE.exec(text);
+  if (yearLast) {
+    const [, first, second, year] = yearLast;
+    if (Number(first) > MONTHS.length) return formatIsoDate([year, second, first]);
+    if (Number(second) > MONTHS.length) return formatIsoDate([year, first, second]);
+    return year;
+  }
+  const yearFirst = YEAR_FIRST_DATE.exec(text);
+  return yearFirst && formatIsoDate(yearFirst[0].split(/[-/.]/));
+}
+
 function findDate(text: string): string | null {
   const worded = WORDED_DATE.exec(text);
-  if (!worded) {
-    const numeric = YEAR_FIRST_DATE.exec(text);
-    return numeric && formatIsoDate(numeric[0].split(/[-/.]/));
-  }
+  if (!worded) return findNumericDate(text);
   const [, dayBefore, monthName, day = dayBefore, year] = worded;
   const month = String(MONTHS.indexOf(monthName.toLowerCase()) + 1);
   return formatIsoDate(day ? [year, month, day] : [year, month]);
