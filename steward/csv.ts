@@ -8,6 +8,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** Text that a spreadsheet would run as a formula or, like `24/7`, turn into a date. */
 const NEEDS_APOSTROPHE = /^(?:\s*[=+\-@＝＋－＠]|[\t\r\n']|\d{1,2}[/-]\d{1,2}$)/;
 const MAX_TITLE_ROWS = 20;
+export const MAX_CSV_ROWS = 100_000;
+const MAX_LINE_LENGTH = 1_000_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 
 /** Text that a spreadsheet would not keep as text gets a leading apostrophe. */
 export function writeCsv(rows: readonly (readonly CsvCell[])[]): string {
@@ -36,16 +39,18 @@ export interface CsvTable {
 
 /**
  * Reads a table as Excel and LibreOffice save it. The first row that names every required column
- * is the header, and decides the delimiter. Null for an empty file.
+ * is the header, and decides the delimiter.
  */
 export function readCsv(
   bytes: Buffer,
   path: string,
   required: readonly string[],
   columnOf: (name: string) => string | undefined
-): CsvTable | null {
+): CsvTable {
   const text = decodeUtf8(bytes, path).replace(/\r\n?/g, '\n');
-  if (!text.trim()) return null;
+  if (!text.trim()) throw new Error(`${path} is empty. Restore it, or delete it.`);
+  if (OVERLONG_LINE.test(text))
+    throw new Error(`${path} has a line over the limit of ${MAX_LINE_LENGTH} characters.`);
   const isHeader = (cells: readonly string[]): boolean => {
     const columns = cells.map(columnOf);
     return required.every((column) => columns.includes(column));
@@ -67,6 +72,8 @@ export function readCsv(
         if (errors.length > 0)
           throw new Error(`${path}: row ${number} has a stray quotation mark.`);
         if (number > start && cells.some(Boolean) && !isHeader(cells)) rows.push({ number, cells });
+        if (rows.length > MAX_CSV_ROWS)
+          throw new Error(`${path} is over the limit of ${MAX_CSV_ROWS} rows.`);
       },
     });
     return {

@@ -5,11 +5,10 @@ import { join } from 'node:path';
 import { PLACE_ID } from '@modules/city/edit-export';
 import { tidyText } from '@modules/city/edit-fields';
 
-import { readCsv, writeCsv } from '../csv';
+import { MAX_CSV_ROWS, readCsv, writeCsv } from '../csv';
 import { CORRECTION_FIELDS, type CorrectionField, findKeyword } from './cells';
 
 export const MAX_SHEET_BYTES = 20_000_000;
-export const MAX_SHEET_ROWS = 100_000;
 const MAX_FAULTS_SHOWN = 20;
 
 const COLUMNS = [
@@ -75,11 +74,6 @@ function readRow(cells: Record<Column, string>, ownCells: string[]): SheetRow | 
 
 export function parseSheet(bytes: Buffer, path: string): Sheet {
   const table = readCsv(bytes, path, REQUIRED_COLUMNS, (name) => findKeyword(COLUMNS, name));
-  if (!table) return EMPTY_SHEET;
-  if (table.rows.length > MAX_SHEET_ROWS) {
-    throw new Error(`${path} is over the limit of ${MAX_SHEET_ROWS} rows.`);
-  }
-
   const { header, titleRows } = table;
   const indexes = COLUMNS.map((column) => header.indexOf(column));
   const isOwn = (_: string, index: number): boolean => !indexes.includes(index);
@@ -116,7 +110,7 @@ export async function writeSheet(path: string, sheet: Sheet): Promise<void> {
       ...sheet.ownColumns.slice(row.ownCells.length).map(() => ''),
     ]),
   ]);
-  if (sheet.rows.length > MAX_SHEET_ROWS || Buffer.byteLength(text) > MAX_SHEET_BYTES) {
+  if (sheet.rows.length > MAX_CSV_ROWS || Buffer.byteLength(text) > MAX_SHEET_BYTES) {
     throw new Error(`${path} would pass its size limit, so it was left as it is.`);
   }
   await writeFile(`${path}.tmp`, text, { flush: true });

@@ -31,7 +31,7 @@ export function sameFilter(a: Filter, b: Filter): boolean {
   return a === b || keysOf(a) === keysOf(b);
 }
 
-export function hasChoice(filter: Filter, { group, id }: Choice): boolean {
+function hasChoice(filter: Filter, { group, id }: Choice): boolean {
   const value = filter[group];
   return typeof value === 'object' ? value.some((each) => each === id) : Boolean(value);
 }

@@ -101,6 +101,18 @@ describe('the file', () => {
     ['node/1,note,,a,accepted\nnode/1,note,,b,accepted', /rows 2 and 3/],
   ])('refuses %s', (row, cause) => expect(() => correct(row)).toThrow(cause));
 
+  it('rejects an empty file instead of dropping every correction', () => {
+    expect(() => correctWith('')).toThrow('is empty');
+  });
+
+  it('rejects a file over the row limit', () => {
+    expect(() => correct('a\n'.repeat(100_001))).toThrow('over the limit of 100000 rows');
+  });
+
+  it('rejects a line over the length limit', () => {
+    expect(() => correct(','.repeat(1_000_001))).toThrow('line over the limit');
+  });
+
   it('may be missing, but not too large', async () => {
     expect(await readCorrectionsFile(scratch, pokhara)).toEqual([]);
     const path = join(scratch, 'large.csv');

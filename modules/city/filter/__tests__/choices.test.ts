@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { testCity } from '../../../../test/cities';
-import { type Choice, toggleChoice } from '../choices';
+import { type Choice, getCheckState, toggleChoice } from '../choices';
 import { NO_FILTER, UNASSIGNED } from '../filter';
 import { findMatches } from '../matches';
 import { kindsIn, placeIndexOf } from '../place-index';
@@ -20,6 +20,14 @@ test('unticking one kind of a whole category keeps the others', () => {
     categories: [],
     subtypes: kindsIn(index, 'health').filter((id) => id !== 'hospital'),
   });
+});
+
+test('a kind is checked when its category is', () => {
+  expect(getCheckState(index, after(health), hospital)).toBe(true);
+});
+
+test('a category is mixed when only some of its kinds are checked', () => {
+  expect(getCheckState(index, after(hospital), health)).toBe('mixed');
 });
 
 test('the last kind, or the box of a partly ticked category, ticks the whole category', () => {
