@@ -94,6 +94,7 @@ test('a link opens Insight on its filter', async ({ app, page, city }) => {
       .flatMap(({ id }) => city.data.places.filter(({ wardId }) => wardId === id))
       .filter(({ subtype }) => ['hospital', 'clinic'].includes(subtype)).length;
   await app.open('/insight?subtypes=hospital,clinic&wards=8,9');
+  await expect(barsOf(page, 'By category')).toHaveCount(1);
   await expect(barsOf(page, 'By category')).toHaveAccessibleName(
     `Health: ${placesText(countIn(8, 9))}`
   );

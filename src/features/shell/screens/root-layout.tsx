@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { AutomaticUpdates } from '@/features/city/components/automatic-updates';
 import { CityGate } from '@/features/city/components/city-gate';
@@ -13,6 +14,7 @@ import { perServices } from '@/services/per-services';
 import { useServices } from '@/services/services-context';
 
 import { Presentation } from '../components/presentation';
+import { Scene } from '../components/scene';
 import { ToastHost } from '../components/toast-host';
 import { usePositionWhileOpen } from '../hooks/use-position-while-open';
 
@@ -20,6 +22,9 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Puts the tabs behind a screen that was opened from a link, so that Back leads to the map. */
 export const ROUTER_SETTINGS = { anchor: '(tabs)' };
+
+// On the web, `card` sets `display: none` on covered screens, and Back then repeats their layout.
+const STACK_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 // With no connection a request must fail at once, where by default it would wait for one.
 const queryClientOf = perServices(
@@ -39,7 +44,12 @@ function Screens(): ReactElement {
   return (
     <CityGate help={<SosHelp />}>
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.ground } }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenOptions={{
+          headerShown: false,
+          presentation: STACK_PRESENTATION,
+          contentStyle: { backgroundColor: theme.ground },
+        }}
       />
       <AutomaticUpdates />
     </CityGate>

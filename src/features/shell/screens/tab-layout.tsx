@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Deferred } from '@/components/deferred';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Scene } from '../components/scene';
 import { TabBar } from '../components/tab-bar';
-import { TabScene } from '../components/tab-scene';
 
 /** Filter is the slowest tab to mount, so it mounts in the background this long after launch. */
 const FILTER_PRELOAD_DELAY_MS = 2000;
@@ -23,7 +23,7 @@ export function TabLayout(): ReactElement {
     <Tabs
       // A first visit paints the tab switch before it mounts the tab. Deferring Map would delay launch.
       screenLayout={({ children, route }) => (
-        <TabScene>{route.name === 'index' ? children : <Deferred>{children}</Deferred>}</TabScene>
+        <Scene>{route.name === 'index' ? children : <Deferred>{children}</Deferred>}</Scene>
       )}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: theme.ground } }}
       tabBar={(props) => <TabBar {...props} />}
