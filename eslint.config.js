@@ -152,6 +152,11 @@ module.exports = defineConfig([
             'MemberExpression[property.name=/^(map|filter|flatMap|forEach|find|some|every|reduce|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
           message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native cannot render a string outside <Text>.',
+        },
       ],
     },
   },

@@ -53,7 +53,6 @@ function Details({ place }: PlaceProps): ReactElement {
     >
       <PlaceHeader place={place} />
       <Deferred>
-        {' '}
         {place.note ? (
           <Section title={t('note')}>
             <Group padded>
