@@ -31,9 +31,8 @@ export function useFilter(): Filter {
   return useStore(filterStoreOf(useServices()), ({ applied }) => sharedFilter(index, applied));
 }
 
-/** The applied filter's matches, as rising indices into the city's places. */
-export function useMatches(): Uint32Array {
-  const filter = useFilter();
+/** The matches of `filter`, as ascending indexes into the open city's places. */
+export function useMatches(filter: Filter): Uint32Array {
   const statusOf = useOpenStatus();
   return sharedMatches(usePlaceIndex(), filter, filter.openNow ? statusOf : ANY_TIME);
 }

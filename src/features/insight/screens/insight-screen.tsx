@@ -57,11 +57,11 @@ function InsightPage({ index, filter, matches }: InsightPageProps): ReactElement
   );
 }
 
-/** The tab stays mounted behind the others, and counts and draws nothing until it is back. */
+/** The tab stays mounted while hidden, and ignores filter changes until it is focused again. */
 export function InsightScreen(): ReactElement {
   useFilterLink('/insight');
-  const index = useFocusedValue(usePlaceIndex());
+  const index = usePlaceIndex();
   const filter = useFocusedValue(useFilter());
-  const matches = useFocusedValue(useMatches());
+  const matches = useMatches(filter);
   return <InsightPage filter={filter} index={index} matches={matches} />;
 }

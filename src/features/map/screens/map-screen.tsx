@@ -129,10 +129,11 @@ function MapPage({ matches, wardIds, applyCount }: MapPageProps): ReactElement {
 
 export function MapScreen(): ReactElement {
   useFilterLink('/');
-  const matches = useFocusedValue(useMatches());
-  const wardIds = useFocusedValue(useFilter().wardIds);
+  // Only the filter is frozen: `matches` holds place indexes, which a dataset update invalidates.
+  const filter = useFocusedValue(useFilter());
+  const matches = useMatches(filter);
   const applyCount = useFocusedValue(useApplyCount());
-  return <MapPage applyCount={applyCount} matches={matches} wardIds={wardIds} />;
+  return <MapPage applyCount={applyCount} matches={matches} wardIds={filter.wardIds} />;
 }
 
 const styles = StyleSheet.create({

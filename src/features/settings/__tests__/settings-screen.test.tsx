@@ -37,6 +37,18 @@ it('says what an update changed, in the places and in the edits', async () => {
   expect(screen.getByText(next.manifest.version)).toBeVisible();
 });
 
+it('lists the remaining places after an update removes every match', async () => {
+  const smallerDataset = reviseDataset(TOWN, 'DELETE FROM places WHERE rowid > 100');
+  renderApp('/?subtypes=school', { fetch: hostOf(smallerDataset) });
+  await screen.findAllByText(/School · Ward/);
+  fireEvent.press(screen.getByLabelText('Settings'));
+  await press('button', 'Check for updates');
+  await screen.findByText('Places updated');
+
+  fireEvent.press(screen.getByLabelText('Map'));
+  expect(await screen.findByText('100 places')).toBeOnTheScreen();
+});
+
 it('holds an update on mobile data until it is told to go on', async () => {
   const connection = async () => ({ online: true, wifi: false });
   renderApp('/settings', { fetch: hostOf(NEXT), network: { connection, watch: () => () => {} } });
