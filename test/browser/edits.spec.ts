@@ -10,7 +10,8 @@ const NO_EDITS = 'You have not edited any place yet';
 
 const detailsOf = (city: TestCity) => `/place?id=${city.hospitalId}`;
 const newPhone = (city: TestCity) => formatPhone(city.sparePhone, city.data.profile);
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+/** Covered screens stay in the DOM, but only the focused one has an accessible `main`. */
+const getScreenText = (page: Page, text: string | RegExp) => page.getByRole('main').getByText(text);
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
@@ -46,7 +47,7 @@ test('acceptance check 7: an invalid phone shows an error and stores nothing', a
   await press(page, 'Back');
   await press(page, 'Discard');
   await goToMyEdits(page);
-  await expect(shown(page, NO_EDITS)).toBeVisible();
+  await expect(getScreenText(page, NO_EDITS)).toBeVisible();
 });
 
 test('acceptance check 8: a valid phone shows in Details and My Edits', async ({
@@ -56,13 +57,13 @@ test('acceptance check 8: a valid phone shows in Details and My Edits', async ({
 }) => {
   await app.open(detailsOf(city));
   await savePhone(page, city.sparePhone);
-  await expect(shown(page, 'locally edited')).toBeVisible();
-  await expect(shown(page, newPhone(city))).toBeVisible();
+  await expect(getScreenText(page, 'locally edited')).toBeVisible();
+  await expect(getScreenText(page, newPhone(city))).toBeVisible();
   await goToMyEdits(page);
   await expect(page).toHaveURL(/\/edits/);
   await page.reload();
-  await expect(shown(page, newPhone(city))).toBeVisible();
-  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect(getScreenText(page, newPhone(city))).toBeVisible();
+  await expect(getScreenText(page, 'Pending')).toBeVisible();
 });
 
 test('acceptance check 9: Revert brings the published value back', async ({ app, city, page }) => {
@@ -71,10 +72,12 @@ test('acceptance check 9: Revert brings the published value back', async ({ app,
   await goToMyEdits(page);
   await press(page, /^Revert: Phones/);
   await press(page, 'Revert');
-  await expect(shown(page, NO_EDITS)).toBeVisible();
+  await expect(getScreenText(page, NO_EDITS)).toBeVisible();
   await app.open(detailsOf(city));
-  await expect(shown(page, formatPhone(city.hospital.phones[0], city.data.profile))).toBeVisible();
-  await expect(shown(page, 'locally edited')).toBeHidden();
+  await expect(
+    getScreenText(page, formatPhone(city.hospital.phones[0], city.data.profile))
+  ).toBeVisible();
+  await expect(getScreenText(page, 'locally edited')).toBeHidden();
 });
 
 test('acceptance check 10: Export gives a GeoJSON file and marks the edits', async ({
@@ -93,7 +96,7 @@ test('acceptance check 10: Export gives a GeoJSON file and marks the edits', asy
       properties: { placeId: city.hospitalId, field: 'phones', oldValue: city.hospital.phones },
     },
   ]);
-  await expect(shown(page, /^Exported$/)).toBeVisible();
+  await expect(getScreenText(page, /^Exported$/)).toBeVisible();
 });
 
 test("the browser's Back button asks before it drops changes", async ({ app, city, page }) => {
@@ -139,11 +142,13 @@ test('an edit made offline goes to the steward and comes back published', async 
   await context.setOffline(false);
   await app.tab('Settings');
   await press(page, 'Check for updates');
-  await expect(shown(page, '1 of your edits is now published.')).toBeVisible({ timeout: 120_000 });
+  await expect(getScreenText(page, '1 of your edits is now published.')).toBeVisible({
+    timeout: 120_000,
+  });
   await app.tab('My Edits');
-  await expect(shown(page, 'Superseded')).toBeVisible();
+  await expect(getScreenText(page, 'Superseded')).toBeVisible();
   await press(page, `Open ${city.hospital.name}`);
   await expect(page).toHaveURL(/\/place/);
-  await expect(shown(page, newPhone(city))).toBeVisible();
-  await expect(shown(page, 'locally edited')).toBeHidden();
+  await expect(getScreenText(page, newPhone(city))).toBeVisible();
+  await expect(getScreenText(page, 'locally edited')).toBeHidden();
 });

@@ -56,7 +56,7 @@ test('markup, SQL, script links and formulas in a place stay plain text', async 
       0
     );
     if (['map', 'search', 'preview', 'details', 'directions', 'my-edits'].includes(screen)) {
-      await expect(page.getByText(TAGS.name).filter({ visible: true }).first()).toBeVisible();
+      await expect(page.getByRole('main').getByText(TAGS.name).first()).toBeVisible();
     }
     if (screen !== 'details') return;
     await expect(page.getByText(TAGS.note)).toBeVisible();
