@@ -11,6 +11,9 @@ import { useWording } from '@/hooks/use-wording';
 
 import type { RouteResult } from '../core/route-result';
 
+/** Added to the camera's bottom inset only, so that the attribution does not cover a route's end. */
+const ATTRIBUTION_HEIGHT = 22;
+
 interface JourneyMapProps {
   readonly place: Place;
   readonly from: LonLat;
@@ -34,7 +37,7 @@ export function JourneyMap({ place, from, route, insets, fitKey }: JourneyMapPro
   const [aim, setAim] = useState({ fitKey, from, focus: wholeWay });
   if (aim.fitKey !== fitKey) setAim({ fitKey, from, focus: wholeWay });
   else if (aim.from !== from) setAim({ fitKey, from, focus: { points: [from], gentle: true } });
-  const camera = useCamera(aim.focus, insets);
+  const camera = useCamera(aim.focus, { ...insets, bottom: insets.bottom + ATTRIBUTION_HEIGHT });
 
   const gaps = [
     { id: 'to-road', points: [from, way[0]] },
@@ -52,7 +55,7 @@ export function JourneyMap({ place, from, route, insets, fitKey }: JourneyMapPro
 
   return (
     <CityMap
-      camera={camera}
+      camera={{ ...camera, insets }}
       lines={lines}
       pins={[{ id: place.id, point: door, label, look: { type: 'selected', kind: place.subtype } }]}
     />

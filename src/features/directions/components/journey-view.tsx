@@ -30,9 +30,6 @@ import { JourneyMap } from './journey-map';
 import { JourneySummary } from './journey-summary';
 import { StepList } from './step-list';
 
-/** Reserved above the panel, so that the map's attribution does not cover a route's end. */
-const ATTRIBUTION_HEIGHT = 22;
-
 interface JourneyViewProps {
   readonly place: Place;
   readonly origin: Origin;
@@ -152,7 +149,7 @@ export function JourneyView({ place, origin }: JourneyViewProps): ReactElement {
         <JourneyMap
           fitKey={`${route.mode} ${travel} ${recenters}`}
           from={origin.point}
-          insets={{ top, left: cover.left, bottom: cover.bottom + ATTRIBUTION_HEIGHT }}
+          insets={{ top, ...cover }}
           place={place}
           route={route}
         />
