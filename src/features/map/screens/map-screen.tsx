@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Panel, type PanelCover } from '@/components/panel';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useApplyCount, useFilter, useMatches } from '@/features/filter/hooks/use-filter';
 import { useFilterLink } from '@/features/filter/hooks/use-filter-link';
 import { NearestHelp } from '@/features/nearby/components/nearest-help';
@@ -42,7 +42,7 @@ interface MapPageProps {
 function MapPage({ matches, wardIds, applyCount }: MapPageProps): ReactElement {
   const { t } = useTranslation('map');
   const { places, wardById } = useCity();
-  const { cramped } = useLayout();
+  const { cramped, wide } = useLayout();
   const statusBar = useSafeAreaInsets().top;
   const searching = useIsSearching();
   const [choice, choose] = usePanelChoice();
@@ -50,7 +50,11 @@ function MapPage({ matches, wardIds, applyCount }: MapPageProps): ReactElement {
   const [focus, setFocus] = useMapFocus(choice, nearest);
   const { selected, neighbours, select } = useSelection(matches);
   const [top, setTop] = useState(statusBar + LIKELY_TOOLBAR_REACH);
-  const [cover, setCover] = useState<PanelCover>({ left: 0, bottom: PANEL_HEIGHT + SPACE.sm });
+  const [cover, setCover] = useState<PanelCover>(
+    wide
+      ? { left: SIZE.sidePanel + SPACE.md, bottom: 0 }
+      : { left: 0, bottom: PANEL_HEIGHT + SPACE.sm }
+  );
 
   const wards = wardIds.flatMap((id) => wardById.get(id) ?? []);
   const [fittedApply, setFittedApply] = useState(0);
